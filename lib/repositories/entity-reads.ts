@@ -1,0 +1,68 @@
+import type { SqlDriver, SqlValue } from '@/lib/database/sql-driver';
+import { RuleViolationError } from '@/lib/domain/rule-violation';
+import type { EntityByTable, TableName } from '@/types/notebook';
+
+import { buildSelectList } from './table-columns';
+
+const ENTITY_LABELS: Record<TableName, string> = {
+  buildings: 'building',
+  units: 'unit',
+  tenancies: 'tenancy',
+  rentChanges: 'rent change',
+  equipment: 'equipment',
+  events: 'record',
+  scenarios: 'scenario',
+};
+
+/** Converts `isReplacement`, the only boolean column, from SQLite's 0 or 1. */
+export function decodeRow<Row extends object>(row: Row): Row {
+  return 'isReplacement' in row ? { ...row, isReplacement: row.isReplacement === 1 } : row;
+}
+
+/** Selects whole entities. `clauses` is the SQL after `FROM table`; values belong in `parameters`. */
+export async function selectEntities<Table extends TableName>(
+  driver: SqlDriver,
+  table: Table,
+  clauses = '',
+  parameters: SqlValue[] = [],
+): Promise<EntityByTable[Table][]> {
+  const sql = `SELECT ${buildSelectList(table)} FROM ${table} ${clauses}`;
+  const rows = await driver.selectRows<EntityByTable[Table]>(sql, parameters);
+  return rows.map(decodeRow);
+}
+
+export async function findEntity<Table extends TableName>(
+  driver: SqlDriver,
+  table: Table,
+  id: string,
+): Promise<EntityByTable[Table] | null> {
+  const [entity] = await selectEntities(driver, table, 'WHERE id = ?', [id]);
+  return entity ?? null;
+}
+
+/** Like `findEntity`, but throws a `RuleViolationError` if no row has `id`. */
+export async function requireEntity<Table extends TableName>(
+  driver: SqlDriver,
+  table: Table,
+  id: string,
+): Promise<EntityByTable[Table]> {
+  const entity = await findEntity(driver, table, id);
+  if (entity !== null) return entity;
+  throw new RuleViolationError({
+    rule: 'entityExists',
+    field: `${table}.id`,
+    value: id,
+    userMessage: `This ${ENTITY_LABELS[table]} is no longer in your notebook.`,
+  });
+}
+
+/** Returns the row of a query that always produces one, such as an aggregate without GROUP BY. */
+export async function selectSingleRow<Row>(
+  driver: SqlDriver,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Row> {
+  const [row] = await driver.selectRows<Row>(sql, parameters);
+  if (row === undefined) throw new Error(`query returned 0 rows, expected 1: ${sql}`);
+  return row;
+}

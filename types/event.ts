@@ -1,0 +1,71 @@
+import type { IsoDate } from './common';
+
+export const EVENT_TYPES = [
+  'repair',
+  'inspection',
+  'contact',
+  'move_in',
+  'move_out',
+  'rent_change',
+  'other',
+] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+export type TenancyEventType = Extract<EventType, 'move_in' | 'move_out' | 'rent_change'>;
+
+export const EVENT_STATUSES = ['done', 'open'] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const COST_CATEGORIES = [
+  'repairs',
+  'taxes',
+  'insurance',
+  'management',
+  'utilities',
+  'advertising',
+  'other',
+] as const;
+export type CostCategory = (typeof COST_CATEGORIES)[number];
+
+export type EventInput = {
+  buildingId: string;
+  unitId: string | null;
+  equipmentId: string | null;
+  type: EventType;
+  date: IsoDate;
+  title: string;
+  /** Null (not recorded) is distinct from 0. */
+  cost: number | null;
+  costCategory: CostCategory | null;
+  counterpart: string | null;
+  status: EventStatus;
+  isReplacement: boolean;
+  notes: string | null;
+};
+
+/** The Event entity, which the UI calls a record. The prefix avoids the global `Event` type. */
+export type BuildingEvent = EventInput & {
+  id: string;
+  /** The id of the tenancy (move_in, move_out) or rent change that this event is derived from. */
+  linkedId: string | null;
+};
+
+/** Criteria are combined with AND; an absent criterion matches every event. Dates are inclusive. */
+export type EventFilter = {
+  buildingId?: string;
+  unitId?: string;
+  equipmentId?: string;
+  type?: EventType;
+  status?: EventStatus;
+  costCategory?: CostCategory;
+  hasCost?: boolean;
+  startDate?: IsoDate;
+  endDate?: IsoDate;
+  searchQuery?: string;
+};
+
+export type EventListItem = BuildingEvent & {
+  insertionIndex: number;
+  buildingName: string;
+  unitLabel: string | null;
+  equipmentName: string | null;
+};

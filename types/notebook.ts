@@ -1,0 +1,21 @@
+import type { Building } from './building';
+import type { Equipment } from './equipment';
+import type { BuildingEvent } from './event';
+import type { Scenario } from './scenario';
+import type { RentChange, Tenancy } from './tenancy';
+import type { Unit } from './unit';
+
+export type EntityByTable = {
+  buildings: Building;
+  units: Unit;
+  tenancies: Tenancy;
+  rentChanges: RentChange;
+  equipment: Equipment;
+  events: BuildingEvent;
+  scenarios: Scenario;
+};
+
+export type TableName = keyof EntityByTable;
+
+/** Every entity of a notebook. `events` is in insertion order. */
+export type NotebookData = { [Table in TableName]: EntityByTable[Table][] };

@@ -1,0 +1,8 @@
+export type UnitInput = {
+  label: string;
+  layout: string | null;
+  areaM2: number | null;
+  standardRent: number;
+};
+
+export type Unit = UnitInput & { id: string; buildingId: string };
