@@ -56,8 +56,8 @@ export type EventFilter = {
   equipmentId?: string;
   type?: EventType;
   status?: EventStatus;
-  costCategory?: CostCategory;
-  hasCost?: boolean;
+  /** `any` matches every event that has a cost. */
+  costCategory?: CostCategory | 'any';
   startDate?: IsoDate;
   endDate?: IsoDate;
   searchQuery?: string;
@@ -69,3 +69,9 @@ export type EventListItem = BuildingEvent & {
   unitLabel: string | null;
   equipmentName: string | null;
 };
+
+/** The sort key of the last event of a page. */
+export type EventCursor = Pick<EventListItem, 'date' | 'insertionIndex'>;
+
+/** `totalSpent` includes done events only. */
+export type EventTotals = { eventCount: number; totalSpent: number };

@@ -21,3 +21,18 @@ export type RentChange = {
   oldRent: number;
   newRent: number;
 };
+
+export type MoveOutInput = { endDate: IsoDate; moveOutReason: string | null };
+
+/** `rent` is the initial rent. `notes` is stored in the move_in event. */
+export type MoveInInput = Omit<Tenancy, 'id' | 'unitId'> & { notes: string | null };
+
+export type RentChangeInput = Pick<RentChange, 'effectiveDate' | 'newRent'>;
+
+/** A tenancy and its rent changes in ascending order of `effectiveDate`. */
+export type TenancyHistory = { tenancy: Tenancy; rentChanges: RentChange[] };
+
+export type MoveOutOptions = {
+  /** If false, a move-out date before a rent change is rejected. */
+  shouldDeleteLaterRentChanges: boolean;
+};

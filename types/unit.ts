@@ -6,3 +6,6 @@ export type UnitInput = {
 };
 
 export type Unit = UnitInput & { id: string; buildingId: string };
+
+/** The values from which several units are generated. */
+export type UnitBatchInput = Omit<UnitInput, 'label'> & { floorCount: number; unitsPerFloor: number };

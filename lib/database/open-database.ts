@@ -1,13 +1,8 @@
+import { UnsupportedSchemaVersionError } from '@/lib/domain/schema-version';
+
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 import type { SqlDriver } from './sql-driver';
-
-export class UnsupportedSchemaVersionError extends Error {
-  constructor(schemaVersion: number, supportedVersion: number) {
-    super(`schemaVersion ${schemaVersion} exceeds supported version ${supportedVersion}`);
-    this.name = 'UnsupportedSchemaVersionError';
-  }
-}
 
 /**
  * Configures the connection and applies each pending migration in one transaction with its

@@ -1,19 +1,45 @@
 import { compareStrings } from '@/lib/utils/collections';
 import type { IsoDate } from '@/types/common';
-import type { RentChange, Tenancy } from '@/types/tenancy';
+import type { RentChange, Tenancy, TenancyHistory } from '@/types/tenancy';
+
+type TenancyRent = Pick<Tenancy, 'id' | 'rent'>;
 
 /**
  * Returns the `newRent` of the latest change effective on or before `date`, else the initial rent.
  * `rentChanges` may be in any order; changes of other tenancies are ignored.
  */
 export function getRentOnDate(
-  tenancy: Pick<Tenancy, 'id' | 'rent'>,
+  tenancy: TenancyRent,
   rentChanges: readonly RentChange[],
   date: IsoDate,
 ): number {
-  const sortedChanges = rentChanges
-    .filter((change) => change.tenancyId === tenancy.id)
-    .sort((first, second) => compareStrings(first.effectiveDate, second.effectiveDate));
+  const sortedChanges = sortRentChanges(rentChanges.filter((change) => change.tenancyId === tenancy.id));
   const effectiveChange = sortedChanges.findLast((change) => change.effectiveDate <= date);
-  return effectiveChange?.newRent ?? sortedChanges[0]?.oldRent ?? tenancy.rent;
+  return effectiveChange?.newRent ?? getInitialRent(tenancy, sortedChanges);
+}
+
+export function getInitialRent(tenancy: TenancyRent, sortedChanges: readonly RentChange[]): number {
+  return sortedChanges[0]?.oldRent ?? tenancy.rent;
+}
+
+/** Derives each `oldRent` from the preceding change, and `tenancy.rent` from the latest one. */
+export function rebuildRentSequence(
+  tenancy: Tenancy,
+  initialRent: number,
+  changes: readonly Omit<RentChange, 'oldRent'>[],
+): TenancyHistory {
+  const sortedChanges = sortRentChanges(changes);
+  return {
+    tenancy: { ...tenancy, rent: sortedChanges.at(-1)?.newRent ?? initialRent },
+    rentChanges: sortedChanges.map((change, index) => ({
+      ...change,
+      oldRent: sortedChanges[index - 1]?.newRent ?? initialRent,
+    })),
+  };
+}
+
+export function sortRentChanges<Change extends Pick<RentChange, 'effectiveDate'>>(
+  changes: readonly Change[],
+): Change[] {
+  return [...changes].sort((first, second) => compareStrings(first.effectiveDate, second.effectiveDate));
 }

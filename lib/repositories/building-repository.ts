@@ -4,21 +4,12 @@ import { sortByLabel } from '@/lib/utils/collections';
 import { getYear } from '@/lib/utils/dates';
 import { buildingInputSchema, YEAR_BUILT_MESSAGE } from '@/lib/validations/building';
 import { parseInput } from '@/lib/validations/parse-input';
-import type { Building, BuildingInput } from '@/types/building';
+import type { Building, BuildingDependentCounts, BuildingInput } from '@/types/building';
 import type { IsoDate } from '@/types/common';
 
 import { findEntity, requireEntity, selectEntities, selectSingleRow } from './entity-reads';
 import { deleteEntity, upsertEntities } from './entity-writes';
 import type { RepositoryContext } from './repository-context';
-
-/** The rows that are deleted with a building. */
-export type BuildingDependentCounts = {
-  unitCount: number;
-  tenancyCount: number;
-  equipmentCount: number;
-  eventCount: number;
-  scenarioCount: number;
-};
 
 export type BuildingRepository = {
   /** Returns all buildings in natural order of name. */

@@ -56,6 +56,22 @@ export async function requireEntity<Table extends TableName>(
   });
 }
 
+/** Throws unless `id` is null or identifies a row of the building. */
+export async function assertBelongsToBuilding(
+  driver: SqlDriver,
+  table: 'units' | 'equipment',
+  id: string | null,
+  buildingId: string,
+): Promise<void> {
+  if (id === null || (await requireEntity(driver, table, id)).buildingId === buildingId) return;
+  throw new RuleViolationError({
+    rule: 'sameBuilding',
+    field: table === 'units' ? 'unitId' : 'equipmentId',
+    value: id,
+    userMessage: `This ${ENTITY_LABELS[table]} belongs to another building.`,
+  });
+}
+
 /** Returns the row of a query that always produces one, such as an aggregate without GROUP BY. */
 export async function selectSingleRow<Row>(
   driver: SqlDriver,

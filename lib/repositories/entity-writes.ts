@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlValue } from '@/lib/database/sql-driver';
+import { resolveCostCategory } from '@/lib/domain/event-rules';
 import { normalizeSearchText } from '@/lib/domain/search-text';
 import type { EntityByTable, NotebookData, TableName } from '@/types/notebook';
 
@@ -11,6 +12,7 @@ const BATCH_ROW_COUNT = 500;
 const DERIVED_COLUMNS: { [Table in TableName]?: Record<string, (entity: EntityByTable[Table]) => SqlValue> } =
   {
     events: {
+      resolvedCostCategory: resolveCostCategory,
       searchText: ({ title, counterpart, notes }) =>
         normalizeSearchText([title, counterpart, notes].join('\n')),
     },

@@ -1,12 +1,25 @@
 import { openDatabase } from '@/lib/database/open-database';
 import type { SqlDriver } from '@/lib/database/sql-driver';
 
-import { type BuildingRepository, createBuildingRepository } from './building-repository';
+import { createBuildingRepository, type BuildingRepository } from './building-repository';
+import { createEventRepository, type EventRepository } from './event-repository';
+import { createOccupancyRepository, type OccupancyRepository } from './occupancy-repository';
+import { createRentChangeRepository, type RentChangeRepository } from './rent-change-repository';
 import { createRepositoryContext, type RepositoryDependencies } from './repository-context';
 import { createSettingsRepository, type SettingsRepository } from './settings-repository';
+import { createTenancyRepository, type TenancyRepository } from './tenancy-repository';
+import { createTimelineRepository, type TimelineRepository } from './timeline-repository';
+import { createUnitRepository, type UnitRepository } from './unit-repository';
 
 /** The use cases of the notebook. Each write validates its input and runs in one transaction. */
-export type Repository = BuildingRepository & SettingsRepository;
+export type Repository = BuildingRepository &
+  EventRepository &
+  OccupancyRepository &
+  RentChangeRepository &
+  SettingsRepository &
+  TenancyRepository &
+  TimelineRepository &
+  UnitRepository;
 
 export async function openRepository(
   driver: SqlDriver,
@@ -15,6 +28,12 @@ export async function openRepository(
   const context = createRepositoryContext(await openDatabase(driver), dependencies);
   return {
     ...createBuildingRepository(context),
+    ...createEventRepository(context),
+    ...createOccupancyRepository(context),
+    ...createRentChangeRepository(context),
     ...createSettingsRepository(context),
+    ...createTenancyRepository(context),
+    ...createTimelineRepository(context),
+    ...createUnitRepository(context),
   };
 }

@@ -14,6 +14,11 @@ export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) =
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns the integers from `first` to `last`, inclusive. */
+export function createRange(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_value, index) => first + index);
+}
+
 const SORT_KEY_DIGIT_COUNT = 12;
 
 /**

@@ -40,3 +40,11 @@ export function formatMoney(amount: number | null, currency: Currency): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Formats a difference with an explicit sign: +3.33% or -¥2,000. */
+export function formatSigned(
+  difference: number | null,
+  formatValue: (value: number | null) => string,
+): string {
+  return `${difference !== null && difference > 0 ? '+' : ''}${formatValue(difference)}`;
+}

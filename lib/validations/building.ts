@@ -5,10 +5,10 @@ import { type Building, type BuildingInput, OWNERSHIP_STATUSES, STRUCTURES } fro
 
 import {
   allowNull,
-  createIntegerSchema,
   createNameSchema,
   createOptionalTextSchema,
   dateSchema,
+  floorCountSchema,
   idSchema,
   moneySchema,
   notesSchema,
@@ -25,7 +25,7 @@ export const buildingInputSchema = z
     yearBuilt: allowNull(
       z.int(YEAR_BUILT_MESSAGE).min(MIN_YEAR, YEAR_BUILT_MESSAGE).max(9999, YEAR_BUILT_MESSAGE),
     ),
-    floors: allowNull(createIntegerSchema(1, 200)),
+    floors: allowNull(floorCountSchema),
     purchaseDate: allowNull(dateSchema),
     purchasePrice: allowNull(moneySchema),
     acquisitionCosts: allowNull(moneySchema),

@@ -60,6 +60,7 @@ export const idSchema = createIdSchema('An id of letters, digits and hyphens is 
 export const timestampSchema = z.iso.datetime({ offset: true, error: 'A date and time is required.' });
 export const optionalNameSchema = createOptionalTextSchema(MAX_NAME_LENGTH);
 export const notesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
+export const floorCountSchema = createIntegerSchema(1, 200);
 export const percentageSchema = createDecimalSchema(100, 3);
 
 const MONEY_RANGE_MESSAGE = `Enter an amount from 0 to ${formatNumber(MAX_MONEY)}.`;

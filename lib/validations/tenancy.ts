@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
-import type { RentChange, Tenancy } from '@/types/tenancy';
+import type { MoveInInput, MoveOutInput, RentChange, RentChangeInput, Tenancy } from '@/types/tenancy';
 
 import { allowNull, dateSchema, idSchema, moneySchema, notesSchema, optionalNameSchema } from './fields';
 
-export const tenancySchema = z
+const tenancyTermsSchema = z
   .object({
-    id: idSchema,
-    unitId: idSchema,
     startDate: dateSchema,
     endDate: allowNull(dateSchema),
     rent: moneySchema,
@@ -19,12 +17,29 @@ export const tenancySchema = z
   .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate, {
     path: ['endDate'],
     error: 'Enter a move-out date on or after the move-in date.',
-  }) satisfies z.ZodType<Tenancy>;
+  });
 
-export const rentChangeSchema = z.object({
+export const moveInInputSchema = tenancyTermsSchema.safeExtend({
+  notes: notesSchema,
+}) satisfies z.ZodType<MoveInInput>;
+
+export const moveOutInputSchema = z.object({
+  endDate: dateSchema,
+  moveOutReason: notesSchema,
+}) satisfies z.ZodType<MoveOutInput>;
+
+export const tenancySchema = tenancyTermsSchema.safeExtend({
+  id: idSchema,
+  unitId: idSchema,
+}) satisfies z.ZodType<Tenancy>;
+
+export const rentChangeInputSchema = z.object({
+  effectiveDate: dateSchema,
+  newRent: moneySchema,
+}) satisfies z.ZodType<RentChangeInput>;
+
+export const rentChangeSchema = rentChangeInputSchema.extend({
   id: idSchema,
   tenancyId: idSchema,
-  effectiveDate: dateSchema,
   oldRent: moneySchema,
-  newRent: moneySchema,
 }) satisfies z.ZodType<RentChange>;

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import type { Unit, UnitInput } from '@/types/unit';
+import type { Unit, UnitBatchInput, UnitInput } from '@/types/unit';
 
 import {
   allowNull,
   createDecimalSchema,
+  createIntegerSchema,
   createNameSchema,
+  floorCountSchema,
   idSchema,
   moneySchema,
   optionalNameSchema,
@@ -22,3 +24,9 @@ export const unitSchema = unitInputSchema.extend({
   id: idSchema,
   buildingId: idSchema,
 }) satisfies z.ZodType<Unit>;
+
+export const unitBatchInputSchema = unitInputSchema.omit({ label: true }).extend({
+  floorCount: floorCountSchema,
+  // A generated label has two digits for the unit number.
+  unitsPerFloor: createIntegerSchema(1, 99),
+}) satisfies z.ZodType<UnitBatchInput>;

@@ -95,15 +95,17 @@ CREATE TABLE events (
   isReplacement INTEGER NOT NULL,
   notes TEXT,
   linkedId TEXT,
+  resolvedCostCategory TEXT,
   searchText TEXT NOT NULL
 ) STRICT;
 -- A covering index: a search, its count and its total scan it in order and read no table row.
 CREATE INDEX eventsByDate
-  ON events (date, insertionIndex, buildingId, type, status, cost, costCategory, searchText);
+  ON events (date, insertionIndex, buildingId, type, status, cost, resolvedCostCategory, searchText);
 CREATE INDEX eventsByBuilding ON events (buildingId, date);
 CREATE INDEX eventsByUnit ON events (unitId, date) WHERE unitId IS NOT NULL;
 CREATE INDEX eventsByEquipment ON events (equipmentId, date) WHERE equipmentId IS NOT NULL;
 CREATE INDEX eventsByLinkedId ON events (linkedId) WHERE linkedId IS NOT NULL;
+CREATE INDEX eventsByCounterpart ON events (counterpart, date, type) WHERE counterpart IS NOT NULL;
 CREATE INDEX openEventsByDate ON events (date) WHERE status = 'open';
 CREATE INDEX replacementsByEquipment ON events (equipmentId, date)
   WHERE isReplacement = 1 AND type = 'repair' AND status = 'done';

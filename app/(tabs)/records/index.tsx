@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { EventListScreen } from '@/components/events/EventListScreen';
+
+export default function EventListRoute(): ReactElement {
+  return <EventListScreen scope={{}} subtitle="What happened, newest first" isTabRoot />;
+}

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EditEventScreen } from '@/components/events/EventFormScreen';
+
+export default function EditEventRoute(): ReactElement {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  return <EditEventScreen eventId={eventId} />;
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { DividedCard } from '@/components/ui/AppCard';
+import { AppText } from '@/components/ui/AppText';
+import { RowContent } from '@/components/ui/ListRow';
+import { ProgressTrack } from '@/components/ui/ProgressTrack';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
+import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+import { SPACING } from '@/lib/theme/tokens';
+import { formatDate } from '@/lib/utils/format-date';
+import { formatCount, formatPercent } from '@/lib/utils/format-number';
+import { joinDetails } from '@/lib/utils/format-text';
+import type { BuildingSummary } from '@/types/occupancy';
+
+import { getStructureLabel } from './building-text';
+
+export const BuildingCard = memo(function BuildingCard({
+  summary,
+}: {
+  summary: BuildingSummary;
+}): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const { building, occupancy, lastEventDate } = summary;
+  const { icon, tone } = OWNERSHIP_METADATA[building.ownershipStatus];
+  const details = joinDetails(
+    formatCount(occupancy.unitCount, 'unit'),
+    getStructureLabel(building),
+    building.yearBuilt?.toString(),
+  );
+  const occupancyText = formatPercent(occupancy.occupancyRatePct);
+  const rentRollText = formatMoney(occupancy.rentRoll);
+  const lastEventText = lastEventDate ? `Last record ${formatDate(lastEventDate)}` : 'Nothing recorded yet';
+
+  return (
+    <ScalePressable
+      accessibilityLabel={joinDetails(
+        building.name,
+        details,
+        `Occupancy ${occupancyText}`,
+        `${rentRollText} a month`,
+        lastEventText,
+      )}
+      onPress={() => router.navigate(`/buildings/${building.id}`)}
+    >
+      <DividedCard>
+        <View>
+          <RowContent icon={icon} tone={tone} title={building.name} subtitle={details} />
+          <View style={styles.figures}>
+            <Divider bold style={styles.divider} />
+            <View style={layoutStyles.spreadRow}>
+              <AppText variant="secondary" tone="neutral">
+                Occupancy
+              </AppText>
+              <AppText variant="secondary" tone="neutral">
+                <AppText variant="label">{occupancyText}</AppText>
+                {occupancy.unitCount > 0 && ` · ${occupancy.occupiedUnitCount} of ${occupancy.unitCount}`}
+              </AppText>
+            </View>
+            <ProgressTrack valuePct={occupancy.occupancyRatePct ?? 0} tone={tone} />
+            <View style={[layoutStyles.spreadRow, styles.footer]}>
+              <AppText variant="secondary" tone="neutral">
+                {lastEventText}
+              </AppText>
+              <AppText variant="secondary" tone="neutral">
+                <AppText variant="label">{rentRollText}</AppText> /mo
+              </AppText>
+            </View>
+          </View>
+        </View>
+      </DividedCard>
+    </ScalePressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  figures: { gap: 5, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
+  divider: { marginBottom: 6 },
+  footer: { marginTop: 6 },
+});

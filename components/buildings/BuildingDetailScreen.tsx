@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { RecentEventsSection } from '@/components/events/RecentEventsSection';
+import { QueryBoundary } from '@/components/screen/QueryBoundary';
+import { Screen } from '@/components/screen/Screen';
+import { HeaderButton } from '@/components/ui/HeaderButton';
+import { UnitTilesSection } from '@/components/units/UnitTilesSection';
+import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
+import { useBuildingOverview } from '@/lib/hooks/use-buildings';
+import { formatCount } from '@/lib/utils/format-number';
+import { joinDetails } from '@/lib/utils/format-text';
+import type { BuildingOverview } from '@/types/occupancy';
+
+import { getStructureLabel } from './building-text';
+import { BuildingFacts } from './BuildingFacts';
+import { BuildingFigures } from './BuildingFigures';
+import { BuildingMenu } from './BuildingMenu';
+
+export function BuildingDetailScreen({ buildingId }: { buildingId: string }): ReactElement {
+  return (
+    <QueryBoundary query={useBuildingOverview(buildingId)} title="Building" subject="this building">
+      {(overview) => <BuildingDetail overview={overview} />}
+    </QueryBoundary>
+  );
+}
+
+const BuildingDetail = memo(function BuildingDetail({
+  overview,
+}: {
+  overview: BuildingOverview;
+}): ReactElement {
+  const { building, units } = overview;
+  const subtitle = joinDetails(
+    building.ownershipStatus !== 'owned' && OWNERSHIP_METADATA[building.ownershipStatus].label,
+    building.address,
+    getStructureLabel(building),
+    building.floors !== null && formatCount(building.floors, 'floor'),
+    building.yearBuilt !== null && `Built ${building.yearBuilt}`,
+  );
+  return (
+    <Screen
+      title={building.name}
+      subtitle={subtitle}
+      actions={
+        <>
+          <HeaderButton
+            icon="pencil-outline"
+            accessibilityLabel="Edit building"
+            onPress={() => router.navigate(`/forms/building/${building.id}`)}
+          />
+          <BuildingMenu building={building} />
+        </>
+      }
+    >
+      <BuildingFigures overview={overview} />
+      <UnitTilesSection buildingId={building.id} units={units} />
+      <RecentEventsSection scope={{ buildingId: building.id }} scopeName={building.name} />
+      <BuildingFacts building={building} />
+    </Screen>
+  );
+});

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListScreen } from '@/components/screen/ListScreen';
+import { QueryBoundary } from '@/components/screen/QueryBoundary';
+import { Screen } from '@/components/screen/Screen';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { HeaderButton } from '@/components/ui/HeaderButton';
+import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
+import { sumOccupancies } from '@/lib/domain/occupancy';
+import { useBuildingSummaries } from '@/lib/hooks/use-buildings';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+import { formatCount } from '@/lib/utils/format-number';
+import { joinDetails } from '@/lib/utils/format-text';
+import { OWNERSHIP_STATUSES, type OwnershipStatus } from '@/types/building';
+import type { BuildingSummary } from '@/types/occupancy';
+
+import { BuildingCard } from './BuildingCard';
+import { NoBuildingsMessage, openNewBuildingForm } from './NoBuildingsMessage';
+import { PortfolioTotals } from './PortfolioTotals';
+
+const HEADER_PROPS = { title: 'Buildings', isTabRoot: true };
+
+export function BuildingListScreen(): ReactElement {
+  return (
+    <QueryBoundary {...HEADER_PROPS} query={useBuildingSummaries()} subject="your buildings">
+      {(summaries) =>
+        summaries.length > 0 ? (
+          <BuildingList summaries={summaries} />
+        ) : (
+          <Screen {...HEADER_PROPS} subtitle="Your notebook, kept on this phone">
+            <NoBuildingsMessage message="Keep its units, tenants, repairs and equipment in one place. No account needed." />
+          </Screen>
+        )
+      }
+    </QueryBoundary>
+  );
+}
+
+const BuildingList = memo(function BuildingList({
+  summaries,
+}: {
+  summaries: BuildingSummary[];
+}): ReactElement {
+  const filterByStatus = (status: OwnershipStatus): BuildingSummary[] =>
+    summaries.filter(({ building }) => building.ownershipStatus === status);
+  const ownedSummaries = filterByStatus('owned');
+  const totals = sumOccupancies(ownedSummaries.map(({ occupancy }) => occupancy));
+  const items = OWNERSHIP_STATUSES.flatMap((status) =>
+    filterByStatus(status).map((summary, index) => ({
+      summary,
+      heading: status !== 'owned' && index === 0 ? OWNERSHIP_METADATA[status].label : null,
+    })),
+  );
+
+  return (
+    <ListScreen
+      {...HEADER_PROPS}
+      subtitle={joinDetails(
+        formatCount(ownedSummaries.length, 'building'),
+        formatCount(totals.unitCount, 'unit'),
+      )}
+      actions={
+        <HeaderButton icon="plus" accessibilityLabel="Add building" isPrimary onPress={openNewBuildingForm} />
+      }
+      header={ownedSummaries.length >= 2 && <PortfolioTotals occupancy={totals} />}
+      data={items}
+      keyExtractor={({ summary }) => summary.building.id}
+      renderItem={({ item }) => (
+        <View style={layoutStyles.listItem}>
+          {item.heading !== null && <GroupHeading title={item.heading} />}
+          <BuildingCard summary={item.summary} />
+        </View>
+      )}
+    />
+  );
+});

@@ -1,0 +1,111 @@
+import { type ReactElement, useCallback, useMemo } from 'react';
+
+import { NoBuildingsMessage } from '@/components/buildings/NoBuildingsMessage';
+import { ListScreen } from '@/components/screen/ListScreen';
+import { QueryFallback } from '@/components/screen/QueryFallback';
+import { AppButton } from '@/components/ui/AppButton';
+import { CardSegment } from '@/components/ui/AppCard';
+import { EmptyMessage, NoMatchesMessage } from '@/components/ui/EmptyMessage';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { HeaderButton } from '@/components/ui/HeaderButton';
+import { useBuildings } from '@/lib/hooks/use-buildings';
+import { loadNextPage, useEventPages, useEventTotals } from '@/lib/hooks/use-events';
+import { formatDate } from '@/lib/utils/format-date';
+import type { EventFilter } from '@/types/event';
+
+import { openNewEventForm } from './event-routes';
+import { EventFilterBar } from './EventFilterBar';
+import { EventRow } from './EventRow';
+import { buildTimelineItems, type TimelineItem } from './timeline-items';
+import { useEventFilter } from './use-event-filter';
+
+type EventListScreenProps = {
+  /** Criteria that the user cannot change. */
+  scope: EventFilter;
+  subtitle: string;
+  isTabRoot?: boolean;
+};
+
+const getItemKey = ({ key }: TimelineItem): string => key;
+const getItemType = ({ kind }: TimelineItem): string => kind;
+
+export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenProps): ReactElement {
+  const { data: buildings = [], isSuccess: areBuildingsLoaded } = useBuildings();
+  const filterState = useEventFilter(scope, buildings);
+  const { filter, hasCriteria, clearCriteria } = filterState;
+  // The totals are requested after the first page, so their full scan does not delay it.
+  const query = useEventPages(filter);
+  const { data: totals } = useEventTotals(filter);
+  const events = query.isError ? undefined : query.data;
+  const items = useMemo(() => buildTimelineItems(events ?? []), [events]);
+  // Placeholder data belongs to the previous criteria, so it does not show that the scope is empty.
+  const isFiltered = hasCriteria || query.isPlaceholderData;
+  const hasControls = items.length > 0 || isFiltered;
+  const { searchQuery, buildingId, unitId, equipmentId } = filter;
+  const isBuildingHidden = scope.buildingId !== undefined;
+  const addEvent = (): void => openNewEventForm({ buildingId, unitId, equipmentId });
+
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineItem }) =>
+      item.kind === 'month' ? (
+        <GroupHeading title={formatDate(item.firstDay, 'longMonthYear')} />
+      ) : (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <EventRow
+            event={item.event}
+            searchQuery={searchQuery}
+            isYearHidden
+            isBuildingHidden={isBuildingHidden}
+          />
+        </CardSegment>
+      ),
+    [searchQuery, isBuildingHidden],
+  );
+
+  function renderEmptyContent(): ReactElement {
+    if (!query.isSuccess) return <QueryFallback query={query} subject="your records" />;
+    if (isFiltered) return <NoMatchesMessage onClearFilters={clearCriteria} />;
+    if (areBuildingsLoaded && buildings.length === 0) {
+      return (
+        <NoBuildingsMessage
+          icon="notebook-outline"
+          title="No records yet"
+          message="Add a building first. Its repairs, calls and move-ins will appear here."
+        />
+      );
+    }
+    return (
+      <EmptyMessage
+        icon="notebook-outline"
+        title="No records yet"
+        message="Log repairs, inspections and calls as they happen, and find them again years later."
+      >
+        <AppButton label="Add record" icon="plus" onPress={addEvent} />
+      </EmptyMessage>
+    );
+  }
+
+  return (
+    <ListScreen
+      title="Records"
+      subtitle={subtitle}
+      isTabRoot={isTabRoot}
+      actions={
+        hasControls && (
+          <HeaderButton icon="plus" accessibilityLabel="Add record" isPrimary onPress={addEvent} />
+        )
+      }
+      header={
+        hasControls && (
+          <EventFilterBar state={filterState} scope={scope} buildings={buildings} totals={totals} />
+        )
+      }
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      emptyContent={renderEmptyContent()}
+      onEndReached={() => loadNextPage(query)}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { HighlightedText } from '@/components/ui/HighlightedText';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
+import { extractSearchExcerpt, splitBySearchMatches } from '@/lib/domain/search-highlight';
+import { splitSearchTerms } from '@/lib/domain/search-text';
+import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { useToday } from '@/lib/hooks/use-today';
+import type { Tone } from '@/lib/theme/colors';
+import { formatDate } from '@/lib/utils/format-date';
+import { joinDetails } from '@/lib/utils/format-text';
+import type { IsoDate } from '@/types/common';
+import type { EventListItem } from '@/types/event';
+
+import { openEvent } from './event-routes';
+
+type EventRowProps = {
+  event: EventListItem;
+  searchQuery?: string;
+  /** Omits the year, for a row under a month heading. */
+  isYearHidden?: boolean;
+  isBuildingHidden?: boolean;
+};
+
+export const EventRow = memo(function EventRow({
+  event,
+  searchQuery = '',
+  isYearHidden,
+  isBuildingHidden,
+}: EventRowProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const badge = getStatusBadge(event, useToday());
+  const { label: typeLabel, icon, tone } = EVENT_TYPE_METADATA[event.type];
+  const searchTerms = splitSearchTerms(searchQuery);
+  const costText = event.cost !== null && formatMoney(event.cost);
+  const location = joinDetails(!isBuildingHidden && event.buildingName, event.unitLabel);
+
+  return (
+    <ListRow
+      accessibilityLabel={joinDetails(
+        event.title,
+        event.linkedId === null && typeLabel,
+        formatDate(event.date),
+        location,
+        costText,
+        badge?.label,
+      )}
+      onPress={() => openEvent(event)}
+      icon={icon}
+      tone={tone}
+      title={<HighlightedText segments={splitBySearchMatches(event.title, searchTerms)} />}
+      subtitle={joinDetails(formatDate(event.date, isYearHidden ? 'dayMonth' : 'full'), location)}
+      trailing={
+        (costText || badge) && (
+          <>
+            {costText && (
+              <AppText variant="label" isTabular>
+                {costText}
+              </AppText>
+            )}
+            {badge && <StatusBadge {...badge} />}
+          </>
+        )
+      }
+    >
+      {searchTerms.length > 0 && <SearchExcerpt text={event.counterpart} searchTerms={searchTerms} />}
+      {searchTerms.length > 0 && <SearchExcerpt text={event.notes} searchTerms={searchTerms} />}
+    </ListRow>
+  );
+});
+
+function SearchExcerpt({
+  text,
+  searchTerms,
+}: {
+  text: string | null;
+  searchTerms: string[];
+}): ReactElement | null {
+  const segments = extractSearchExcerpt(text ?? '', searchTerms);
+  return (
+    segments && (
+      <AppText variant="secondary" tone="neutral">
+        <HighlightedText segments={segments} />
+      </AppText>
+    )
+  );
+}
+
+function getStatusBadge(
+  { status, date }: EventListItem,
+  today: IsoDate,
+): { label: string; tone: Tone } | null {
+  if (status === 'open') return { label: 'Open', tone: 'warning' };
+  return date > today ? { label: 'Scheduled', tone: 'info' } : null;
+}

@@ -1,0 +1,13 @@
+import type { IconName } from '@/types/presentation';
+
+type Tab = { routeName: string; label: string; icon: IconName; activeIcon: IconName };
+
+export const TABS: readonly Tab[] = [
+  {
+    routeName: 'buildings',
+    label: 'Buildings',
+    icon: 'office-building-outline',
+    activeIcon: 'office-building',
+  },
+  { routeName: 'records', label: 'Records', icon: 'notebook-outline', activeIcon: 'notebook' },
+];

@@ -1,0 +1,60 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+
+import { FadeInView } from '@/components/ui/FadeInView';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+
+import { ScreenFrame, type ScreenHeaderProps, ScrollingTitle } from './ScreenFrame';
+import { useScreenScroll } from './use-screen-scroll';
+
+// FlashList otherwise keeps the first visible row in position, which hides a row inserted above it.
+const CONTENT_POSITION_CONFIG = { disabled: true };
+
+type ListScreenProps<Item> = ScreenHeaderProps &
+  Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached'> & {
+    /** Content between the title and the first item. */
+    header?: ReactNode;
+    footer?: ReactElement | null;
+    emptyContent?: ReactElement | null;
+  };
+
+/** A screen whose content is a virtualized list. */
+export function ListScreen<Item>({
+  title,
+  subtitle,
+  actions,
+  isTabRoot,
+  header,
+  footer,
+  emptyContent,
+  ...listProps
+}: ListScreenProps<Item>): ReactElement {
+  const headerProps = { title, subtitle, actions, isTabRoot };
+  const { isTitleHidden, scrollProps } = useScreenScroll();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <ScreenFrame {...headerProps} isTitleHidden={isTitleHidden}>
+      <FadeInView>
+        <FlashList
+          ref={listRef}
+          {...scrollProps}
+          {...listProps}
+          keyboardDismissMode="on-drag"
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
+          ListHeaderComponent={
+            <View style={[layoutStyles.stack, layoutStyles.listItem]}>
+              <ScrollingTitle {...headerProps} />
+              {header}
+            </View>
+          }
+          ListFooterComponent={footer}
+          ListEmptyComponent={emptyContent}
+        />
+      </FadeInView>
+    </ScreenFrame>
+  );
+}

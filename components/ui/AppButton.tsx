@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { Theme } from '@/lib/theme/colors';
+import { useTheme } from '@/lib/theme/theme-context';
+import { RADII, SPACING } from '@/lib/theme/tokens';
+import type { IconName } from '@/types/presentation';
+
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { ScalePressable } from './ScalePressable';
+
+type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'destructive';
+
+type AppButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Overrides `label` for screen readers when several buttons have the same label. */
+  accessibilityLabel?: string;
+  isBusy?: boolean;
+};
+
+export function AppButton({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  accessibilityLabel = label,
+  isBusy = false,
+}: AppButtonProps): ReactElement {
+  const { color, backgroundColor, borderColor = backgroundColor } = getButtonColors(useTheme(), variant);
+  return (
+    <ScalePressable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor, borderColor }]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden size={16} color={color} />}
+      {icon && !isBusy && <AppIcon name={icon} color={color} />}
+      <AppText isBold isCentered style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+function getButtonColors(
+  theme: Theme,
+  variant: ButtonVariant,
+): { color: string; backgroundColor: string; borderColor?: string } {
+  switch (variant) {
+    case 'filled':
+      return { color: theme.textOnFill, backgroundColor: theme.tones.primary.text };
+    case 'tonal':
+      return { color: theme.tones.primary.text, backgroundColor: theme.tones.primary.tint };
+    case 'outlined':
+      return { color: theme.text, backgroundColor: theme.card, borderColor: theme.inputOutline };
+    case 'destructive':
+      return { color: theme.textOnFill, backgroundColor: theme.tones.danger.text };
+  }
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.inline,
+    minHeight: 50,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: 6,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

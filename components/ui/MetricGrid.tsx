@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/lib/theme/colors';
+import { createThemedStyles } from '@/lib/theme/theme-context';
+import { SPACING } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+
+export type Metric = { label: string; value: string; caption?: string; tone?: Tone };
+
+type MetricGridProps = { metrics: readonly Metric[]; columnCount?: 2 | 3 };
+
+/** Ruled cells for a `DividedCard`. A cell wider than its column wraps to its own line. */
+export function MetricGrid({ metrics, columnCount = 2 }: MetricGridProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.clip}>
+      <View style={styles.grid}>
+        {metrics.map(({ label, value, caption, tone }) => (
+          <View key={label} role="group" aria-label={label} style={[styles.cell, columnCount === 3 && styles.narrowCell]}>
+            <AppText variant="secondary" tone="neutral">
+              {label}
+            </AppText>
+            <AppText variant="figure" tone={tone}>
+              {value}
+            </AppText>
+            {caption !== undefined && (
+              <AppText variant="caption" tone="neutral">
+                {caption}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+// Every cell has a top and a left border; the negative margins clip those on the outer edges.
+const useStyles = createThemedStyles((theme) => ({
+  clip: { overflow: 'hidden' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -1, marginLeft: -1 },
+  cell: {
+    flexGrow: 1,
+    minWidth: '50%',
+    maxWidth: '100%',
+    gap: 1,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.gap,
+    borderColor: theme.border,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+  },
+  narrowCell: { minWidth: '33.3%' },
+}));

@@ -1,0 +1,47 @@
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TEXT_VARIANTS } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+
+// The window width, divided by the text scale, below which a row cannot fit text beside a value.
+const MIN_ROW_LAYOUT_WIDTH = 290;
+
+const TextScaleContext = createContext(1);
+const IsLayoutStackedContext = createContext(false);
+
+/**
+ * Provides the ratio of rendered to nominal body text size. It is measured because Android 14 and later
+ * scale text non-linearly, so the rendered size is not `fontScale` times the nominal size.
+ */
+export function TextScaleProvider({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const [textScale, setTextScale] = useState(fontScale);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setTextScale(Math.round(nativeEvent.layout.height) / TEXT_VARIANTS.body.lineHeight);
+  }
+
+  return (
+    <TextScaleContext value={Math.max(textScale, 1)}>
+      <AppText aria-hidden style={styles.probe} onLayout={handleLayout}>
+        {'\u00a0'}
+      </AppText>
+      <IsLayoutStackedContext value={width / textScale < MIN_ROW_LAYOUT_WIDTH}>
+        {children}
+      </IsLayoutStackedContext>
+    </TextScaleContext>
+  );
+}
+
+export function useTextScale(): number {
+  return use(TextScaleContext);
+}
+
+/** Returns whether content that is normally side by side must be stacked vertically. */
+export function useIsLayoutStacked(): boolean {
+  return use(IsLayoutStackedContext);
+}
+
+const styles = StyleSheet.create({ probe: { position: 'absolute' } });

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { joinDetails } from '@/lib/utils/format-text';
+
+import { AppText } from './AppText';
+import { ListRow, type ListRowProps } from './ListRow';
+
+type ValueRowProps = Pick<ListRowProps, 'icon' | 'tone' | 'endIcon' | 'onPress' | 'children'> & {
+  title: string;
+  subtitle?: string;
+  value?: string;
+};
+
+/** A `ListRow` of plain text, with an optional figure at its end. */
+export function ValueRow({ value, ...rowProps }: ValueRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      accessibilityLabel={joinDetails(rowProps.title, rowProps.subtitle, value)}
+      trailing={
+        value !== undefined && (
+          <AppText variant="label" isTabular>
+            {value}
+          </AppText>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { UNIT_STATUS_METADATA } from '@/lib/constants/unit-metadata';
+import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { joinDetails } from '@/lib/utils/format-text';
+import type { UnitSummary } from '@/types/occupancy';
+
+import { describeScheduledMoves, describeUnitSize, formatUnitName } from './unit-text';
+
+export const UnitRow = memo(function UnitRow({ unit }: { unit: UnitSummary }): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const { label: statusLabel, icon, tone } = UNIT_STATUS_METADATA[unit.status];
+  const subtitle =
+    describeScheduledMoves(unit) || joinDetails(describeUnitSize(unit), unit.currentTenancy?.tenantName);
+  const rentText = unit.currentRent !== null && formatMoney(unit.currentRent);
+  return (
+    <ListRow
+      accessibilityLabel={joinDetails(formatUnitName(unit), statusLabel, rentText, subtitle)}
+      onPress={() => router.navigate(`/buildings/unit/${unit.id}`)}
+      icon={icon}
+      tone={tone}
+      title={formatUnitName(unit)}
+      subtitle={subtitle}
+      trailing={
+        <>
+          {rentText && (
+            <AppText variant="label" isTabular>
+              {rentText}
+            </AppText>
+          )}
+          {unit.status !== 'occupied' && <StatusBadge label={statusLabel} tone={tone} />}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,35 @@
+import type { AppDriver } from '../app-driver';
+import { defineStates } from './screen-state';
+
+async function openRecords(app: AppDriver, ...buttonNames: (string | RegExp)[]) {
+  await app.openTab('Records');
+  await app.pressButtons(...buttonNames);
+}
+
+async function searchRecords(app: AppDriver, searchQuery: string) {
+  await openRecords(app);
+  await app.fillFields({ 'Search records': searchQuery });
+}
+
+export const EVENT_STATES = [
+  ...defineStates('', { 'records-empty': (app) => openRecords(app) }),
+  ...defineStates('?sample=demo', {
+    records: (app) => openRecords(app),
+    'records-search': (app) => searchRecords(app, 'pump'),
+    'records-no-matches': (app) => searchRecords(app, 'swimming pool'),
+    'records-type-filter': (app) => openRecords(app, /^Type:/),
+    async 'records-date-range'(app) {
+      await openRecords(app, /^Dates:/);
+      await app.chooseOption('Choose dates…');
+    },
+    'record-form-new': (app) => openRecords(app, 'Add record'),
+    'record-form-edit': (app) => openRecords(app, /^Pump pressure switch/),
+    'record-date-picker': (app) => openRecords(app, 'Add record', 'Open calendar: Date'),
+    async 'record-unit-picker'(app) {
+      await openRecords(app, 'Add record');
+      await app.chooseOption('Move-in');
+      await app.chooseOption('Riverside House');
+    },
+  }),
+  ...defineStates('?sample=extreme', { 'records-extreme': (app) => openRecords(app) }),
+];

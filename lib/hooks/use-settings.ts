@@ -1,0 +1,23 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { formatMoney } from '@/lib/utils/format-number';
+import { createRequiredContext } from '@/lib/utils/required-context';
+import type { Settings } from '@/types/settings';
+
+import { useRepository } from './use-repository';
+
+export const [SettingsContext, useSettings] = createRequiredContext<Settings>('SettingsContext');
+
+/** Reads the value of `SettingsContext`. It stays subscribed regardless of which screen has focus. */
+export function useSettingsQuery(): UseQueryResult<Settings> {
+  const repository = useRepository();
+  return useQuery({ queryKey: ['settings'], queryFn: () => repository.getSettings() });
+}
+
+export type MoneyFormatter = (amount: number | null) => string;
+
+export function useMoneyFormatter(): MoneyFormatter {
+  const { currency } = useSettings();
+  return useCallback((amount) => formatMoney(amount, currency), [currency]);
+}

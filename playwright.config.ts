@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PORT = 4173;
+const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error(`CHROMIUM_PATH is unset and PATH contains none of: ${BROWSER_COMMANDS.join(', ')}`);
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
+  webServer: {
+    command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
+    url: `http://127.0.0.1:${PORT}`,
+  },
+});
