@@ -1,13 +1,25 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+// Prefixes of the packages that are published as ES modules or with uncompiled syntax.
+const TRANSFORMED_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation', 'sonner-native', '@shopify/flash-list'];
+
+/** `.test.tsx` files render screens or use device modules, and run once under each platform's preset. */
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  moduleNameMapper,
+});
+
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test of a run compiles React Native.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '2GB',
   projects: [
-    {
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/**/*.test.ts'],
-      moduleNameMapper,
-    },
+    { displayName: 'logic', testMatch: ['<rootDir>/test/**/*.test.ts'], moduleNameMapper },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
   ],
 };

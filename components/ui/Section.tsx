@@ -58,7 +58,7 @@ export function Section({ title, detail, seeAllAction, addAction, children }: Se
 
 const useStyles = createThemedStyles((theme) => ({
   section: { gap: 4 },
-  heading: { minHeight: 40 },
+  heading: { minHeight: 40, alignContent: 'center' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

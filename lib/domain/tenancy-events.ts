@@ -19,8 +19,8 @@ export function buildLinkedEvents(
   const derivedEvents: DerivedFields[] = [
     { type: 'move_in', linkedId: tenancy.id, date: tenancy.startDate, title: 'Move-in', notes: moveInNotes },
   ];
-  for (const { id, effectiveDate, oldRent, newRent } of rentChanges) {
-    const title = `Rent change: ${formatNumber(oldRent)} → ${formatNumber(newRent)}`;
+  for (const { id, effectiveDate, newRent } of rentChanges) {
+    const title = `Rent change to ${formatNumber(newRent)}`;
     derivedEvents.push({ type: 'rent_change', linkedId: id, date: effectiveDate, title });
   }
   if (tenancy.endDate !== null) {
