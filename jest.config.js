@@ -1,7 +1,13 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 // Prefixes of the packages that are published as ES modules or with uncompiled syntax.
-const TRANSFORMED_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation', 'sonner-native', '@shopify/flash-list'];
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'sonner-native',
+  '@shopify/flash-list',
+];
 
 /** `.test.tsx` files render screens or use device modules, and run once under each platform's preset. */
 const createPlatformProject = (platform) => ({

@@ -1,11 +1,10 @@
 // Fast Refresh in the browser requires this to be the first import.
 import '@expo/metro-runtime';
 
+import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
-
-import { AppRoot } from '@/AppRoot';
 
 import { createBrowserServices } from './browser/browser-services';
 import { createPhoneServices } from './phone-services';

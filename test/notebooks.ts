@@ -10,7 +10,16 @@ export const VACANT_NOTEBOOK = {
 export const OCCUPIED_NOTEBOOK = {
   ...VACANT_NOTEBOOK,
   tenancies: [buildTenancy()],
-  events: [buildEvent({ id: 'move-in-1', type: 'move_in', title: 'Move-in', date: '2025-04-01', unitId: 'unit-1', linkedId: 'tenancy-1' })],
+  events: [
+    buildEvent({
+      id: 'move-in-1',
+      type: 'move_in',
+      title: 'Move-in',
+      date: '2025-04-01',
+      unitId: 'unit-1',
+      linkedId: 'tenancy-1',
+    }),
+  ],
 };
 
 export const SECOND_BUILDING = buildBuilding({ id: 'building-2', name: 'Sakura Heights' });

@@ -36,6 +36,8 @@ export async function createTestEnvironment(data: Partial<NotebookData> = {}) {
 export async function launchApp(services: AppServices) {
   // The toast store is module state that would otherwise outlive a test.
   toast.dismiss();
-  renderRouter('./app', { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> });
+  renderRouter('./app', {
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
   await runAction(() => undefined);
 }

@@ -28,7 +28,9 @@ export function getControl(name: Name, role: Role = 'button') {
 
 /** Returns the accessible controls in tree order, which differs from display order in a recycled list. */
 export function queryControls(name: Name, role: Role = 'button') {
-  return screen.queryAllByLabelText(name).filter(({ props }) => (props.role ?? props.accessibilityRole) === role);
+  return screen
+    .queryAllByLabelText(name)
+    .filter(({ props }) => (props.role ?? props.accessibilityRole) === role);
 }
 
 export function listControlLabels(name: Name, role: Role = 'button') {

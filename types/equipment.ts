@@ -32,3 +32,10 @@ export type Equipment = EquipmentInput & {
   /** The maximum of `manualInspectedDate` and the dates of the item's done inspections. */
   lastInspectedDate: IsoDate | null;
 };
+
+export type EquipmentDetail = Equipment & {
+  /** The date of the latest done repair with `isReplacement`. */
+  lastReplacedDate: IsoDate | null;
+  buildingName: string;
+  unitLabel: string | null;
+};

@@ -31,6 +31,9 @@ export type BuildingOverview = {
   /** In natural order of label. */
   units: UnitSummary[];
   annualRentFull: number;
+  /** Includes ended tenancies. */
+  hasTenancies: boolean;
+  hasEquipment: boolean;
 };
 
 export type UnitDetail = {
@@ -48,3 +51,8 @@ export type TenancyDetail = TenancyHistory & {
 };
 
 export type RentChangeDetail = TenancyDetail & { rentChange: RentChange };
+
+/** A number of months that ends with the current one, or every month since the first tenancy. */
+export type TrendRange = 12 | 36 | 'all';
+
+export type OccupancyTrend = { building: Building; points: OccupancyPoint[] };

@@ -14,3 +14,5 @@ export type ScenarioInput = {
 };
 
 export type Scenario = ScenarioInput & { id: string; buildingId: string; createdAt: IsoTimestamp };
+
+export type ScenarioListItem = Scenario & { buildingName: string };

@@ -8,25 +8,33 @@ import { AppText } from '@/components/ui/AppText';
 import { RowContent } from '@/components/ui/ListRow';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { StatusBadge } from '@/components/ui/StatusBadge';
 import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
+import { BUILDING_HEALTH_METADATA } from '@/lib/constants/equipment-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { SPACING } from '@/lib/theme/tokens';
 import { formatDate } from '@/lib/utils/format-date';
 import { formatCount, formatPercent } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
+import type { HealthStatus } from '@/types/health';
 import type { BuildingSummary } from '@/types/occupancy';
 
 import { getStructureLabel } from './building-text';
 
+type BuildingCardProps = { summary: BuildingSummary; healthStatus: HealthStatus | null };
+
 export const BuildingCard = memo(function BuildingCard({
   summary,
-}: {
-  summary: BuildingSummary;
-}): ReactElement {
+  healthStatus,
+}: BuildingCardProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { building, occupancy, lastEventDate } = summary;
   const { icon, tone } = OWNERSHIP_METADATA[building.ownershipStatus];
+  const badge =
+    building.ownershipStatus === 'sold'
+      ? OWNERSHIP_METADATA.sold
+      : BUILDING_HEALTH_METADATA[healthStatus ?? 'none'];
   const details = joinDetails(
     formatCount(occupancy.unitCount, 'unit'),
     getStructureLabel(building),
@@ -41,6 +49,7 @@ export const BuildingCard = memo(function BuildingCard({
       accessibilityLabel={joinDetails(
         building.name,
         details,
+        badge.label,
         `Occupancy ${occupancyText}`,
         `${rentRollText} a month`,
         lastEventText,
@@ -49,7 +58,13 @@ export const BuildingCard = memo(function BuildingCard({
     >
       <DividedCard>
         <View>
-          <RowContent icon={icon} tone={tone} title={building.name} subtitle={details} />
+          <RowContent
+            icon={icon}
+            tone={tone}
+            title={building.name}
+            subtitle={details}
+            trailing={<StatusBadge {...badge} />}
+          />
           <View style={styles.figures}>
             <Divider bold style={styles.divider} />
             <View style={layoutStyles.spreadRow}>

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
+import { EquipmentSections } from '@/components/equipment/EquipmentSections';
 import { RecentEventsSection } from '@/components/events/RecentEventsSection';
+import { ScenariosSection } from '@/components/scenarios/ScenariosSection';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -16,6 +18,7 @@ import { getStructureLabel } from './building-text';
 import { BuildingFacts } from './BuildingFacts';
 import { BuildingFigures } from './BuildingFigures';
 import { BuildingMenu } from './BuildingMenu';
+import { NextStepCard } from './NextStepCard';
 
 export function BuildingDetailScreen({ buildingId }: { buildingId: string }): ReactElement {
   return (
@@ -53,9 +56,12 @@ const BuildingDetail = memo(function BuildingDetail({
         </>
       }
     >
+      <NextStepCard overview={overview} />
       <BuildingFigures overview={overview} />
       <UnitTilesSection buildingId={building.id} units={units} />
+      <EquipmentSections buildingId={building.id} />
       <RecentEventsSection scope={{ buildingId: building.id }} scopeName={building.name} />
+      <ScenariosSection buildingId={building.id} />
       <BuildingFacts building={building} />
     </Screen>
   );

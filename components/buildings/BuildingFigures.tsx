@@ -1,40 +1,46 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DividedCard } from '@/components/ui/AppCard';
-import { AppText } from '@/components/ui/AppText';
+import { LeadFigure } from '@/components/ui/LeadFigure';
 import { MetricGrid } from '@/components/ui/MetricGrid';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
+import { TextButton } from '@/components/ui/TextButton';
 import { calculateGrossYield } from '@/lib/domain/gross-yield';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
-import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatCount, formatPercent, formatYield } from '@/lib/utils/format-number';
 import type { BuildingOverview } from '@/types/occupancy';
 
 export function BuildingFigures({ overview }: { overview: BuildingOverview }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { building, occupancy, annualRentFull } = overview;
+  const { unitCount, occupiedUnitCount, occupancyRatePct, rentRoll } = occupancy;
   return (
     <DividedCard>
-      <View style={layoutStyles.cardSection}>
-        <View role="group" aria-label="Occupancy">
-          <AppText variant="secondary" tone="neutral">
-            Occupancy
-          </AppText>
-          <AppText variant="lead">{formatPercent(occupancy.occupancyRatePct)}</AppText>
-        </View>
-        <ProgressTrack valuePct={occupancy.occupancyRatePct ?? 0} />
-        <AppText variant="caption" tone="neutral">
-          {occupancy.unitCount === 0
-            ? 'No units yet'
-            : `${occupancy.occupiedUnitCount} of ${formatCount(occupancy.unitCount, 'unit')} occupied`}
-        </AppText>
-      </View>
+      <LeadFigure
+        label="Occupancy"
+        termId="occupancy-rate"
+        value={formatPercent(occupancyRatePct)}
+        caption={`${occupiedUnitCount} of ${formatCount(unitCount, 'unit')} occupied`}
+        accessory={
+          <View style={styles.link}>
+            <TextButton
+              label="Trends"
+              icon="chart-line"
+              onPress={() => router.navigate(`/buildings/${building.id}/trends`)}
+            />
+          </View>
+        }
+      >
+        <ProgressTrack valuePct={occupancyRatePct ?? 0} />
+      </LeadFigure>
       <MetricGrid
         metrics={[
-          { label: 'Monthly rent roll', value: formatMoney(occupancy.rentRoll) },
+          { label: 'Monthly rent roll', termId: 'rent-roll', value: formatMoney(rentRoll) },
           {
             label: 'Gross yield',
+            termId: 'gross-yield',
             value: formatYield(calculateGrossYield(annualRentFull, building.purchasePrice)),
             caption: building.purchasePrice ? undefined : 'Needs a purchase price',
           },
@@ -43,3 +49,6 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
     </DividedCard>
   );
 }
+
+// The negative margins keep the link's touch area from increasing the height of the label row.
+const styles = StyleSheet.create({ link: { marginVertical: -14, marginRight: -6 } });

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AttentionSummaryRow } from '@/components/health/AttentionSummaryRow';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
@@ -8,7 +9,7 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
 import { sumOccupancies } from '@/lib/domain/occupancy';
-import { useBuildingSummaries } from '@/lib/hooks/use-buildings';
+import { type Portfolio, usePortfolio } from '@/lib/hooks/use-buildings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatCount } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
@@ -23,10 +24,10 @@ const HEADER_PROPS = { title: 'Buildings', isTabRoot: true };
 
 export function BuildingListScreen(): ReactElement {
   return (
-    <QueryBoundary {...HEADER_PROPS} query={useBuildingSummaries()} subject="your buildings">
-      {(summaries) =>
-        summaries.length > 0 ? (
-          <BuildingList summaries={summaries} />
+    <QueryBoundary {...HEADER_PROPS} query={usePortfolio()} subject="your buildings">
+      {(portfolio) =>
+        portfolio.summaries.length > 0 ? (
+          <BuildingList portfolio={portfolio} />
         ) : (
           <Screen {...HEADER_PROPS} subtitle="Your notebook, kept on this phone">
             <NoBuildingsMessage message="Keep its units, tenants, repairs and equipment in one place. No account needed." />
@@ -38,9 +39,9 @@ export function BuildingListScreen(): ReactElement {
 }
 
 const BuildingList = memo(function BuildingList({
-  summaries,
+  portfolio: { summaries, attention },
 }: {
-  summaries: BuildingSummary[];
+  portfolio: Portfolio;
 }): ReactElement {
   const filterByStatus = (status: OwnershipStatus): BuildingSummary[] =>
     summaries.filter(({ building }) => building.ownershipStatus === status);
@@ -63,13 +64,21 @@ const BuildingList = memo(function BuildingList({
       actions={
         <HeaderButton icon="plus" accessibilityLabel="Add building" isPrimary onPress={openNewBuildingForm} />
       }
-      header={ownedSummaries.length >= 2 && <PortfolioTotals occupancy={totals} />}
+      header={
+        <>
+          {ownedSummaries.length >= 2 && <PortfolioTotals occupancy={totals} />}
+          <AttentionSummaryRow attention={attention} />
+        </>
+      }
       data={items}
       keyExtractor={({ summary }) => summary.building.id}
       renderItem={({ item }) => (
         <View style={layoutStyles.listItem}>
           {item.heading !== null && <GroupHeading title={item.heading} />}
-          <BuildingCard summary={item.summary} />
+          <BuildingCard
+            summary={item.summary}
+            healthStatus={attention.statusByBuildingId[item.summary.building.id] ?? null}
+          />
         </View>
       )}
     />

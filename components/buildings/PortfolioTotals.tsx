@@ -14,11 +14,13 @@ export function PortfolioTotals({ occupancy }: { occupancy: Occupancy }): ReactE
         metrics={[
           {
             label: 'Occupancy',
+            termId: 'occupancy-rate',
             value: formatPercent(occupancy.occupancyRatePct),
             caption: `${formatNumber(occupancy.occupiedUnitCount)} of ${formatCount(occupancy.unitCount, 'unit')}`,
           },
           {
             label: 'Monthly rent roll',
+            termId: 'rent-roll',
             value: formatMoney(occupancy.rentRoll),
             caption: 'Rent and common fees',
           },

@@ -62,6 +62,8 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
   });
   const saveEvent = useSaveEvent(event?.id);
   const deleteEvent = useDeleteEvent();
+  // A form opened for an item of equipment displays it and the replacement switch without scrolling.
+  const hasInitialEquipment = defaultValues.equipmentId !== null;
 
   async function handleSave(input: EventInput, navigate?: () => void): Promise<void> {
     await saveEvent(input);
@@ -112,6 +114,7 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
           onValueChange={clearBuildingReferences}
         />
         <TextField form={form} name="title" label="Title" isRequired />
+        {hasInitialEquipment && <EventSubjectFields form={form} />}
         <FieldRow>
           <DateField form={form} name="date" label="Date" isRequired />
           <MoneyField form={form} name="cost" label="Cost" />
@@ -120,7 +123,7 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
         <SegmentedField form={form} name="status" label="Status" options={STATUS_OPTIONS} />
       </FormSection>
       <FormSection>
-        <EventSubjectFields form={form} />
+        {!hasInitialEquipment && <EventSubjectFields form={form} />}
         <CounterpartField form={form} />
         <TextField form={form} name="notes" label="Notes" multiline />
       </FormSection>

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { HighlightedText } from '@/components/ui/HighlightedText';
+import { HighlightedText, SearchExcerpt } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
-import { extractSearchExcerpt, splitBySearchMatches } from '@/lib/domain/search-highlight';
 import { splitSearchTerms } from '@/lib/domain/search-text';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { useToday } from '@/lib/hooks/use-today';
@@ -51,7 +50,7 @@ export const EventRow = memo(function EventRow({
       onPress={() => openEvent(event)}
       icon={icon}
       tone={tone}
-      title={<HighlightedText segments={splitBySearchMatches(event.title, searchTerms)} />}
+      title={<HighlightedText text={event.title} searchTerms={searchTerms} />}
       subtitle={joinDetails(formatDate(event.date, isYearHidden ? 'dayMonth' : 'full'), location)}
       trailing={
         (costText || badge) && (
@@ -66,28 +65,11 @@ export const EventRow = memo(function EventRow({
         )
       }
     >
-      {searchTerms.length > 0 && <SearchExcerpt text={event.counterpart} searchTerms={searchTerms} />}
-      {searchTerms.length > 0 && <SearchExcerpt text={event.notes} searchTerms={searchTerms} />}
+      <SearchExcerpt text={event.counterpart ?? ''} searchTerms={searchTerms} />
+      <SearchExcerpt text={event.notes ?? ''} searchTerms={searchTerms} />
     </ListRow>
   );
 });
-
-function SearchExcerpt({
-  text,
-  searchTerms,
-}: {
-  text: string | null;
-  searchTerms: string[];
-}): ReactElement | null {
-  const segments = extractSearchExcerpt(text ?? '', searchTerms);
-  return (
-    segments && (
-      <AppText variant="secondary" tone="neutral">
-        <HighlightedText segments={segments} />
-      </AppText>
-    )
-  );
-}
 
 function getStatusBadge(
   { status, date }: EventListItem,

@@ -1,4 +1,5 @@
 import { groupByKey } from '@/lib/utils/collections';
+import { getMonthStart } from '@/lib/utils/dates';
 import type { IsoDate } from '@/types/common';
 import type { EventListItem } from '@/types/event';
 
@@ -8,9 +9,9 @@ export type TimelineItem =
 
 /** Flattens sorted `events` into list items, with a heading before each month. */
 export function buildTimelineItems(events: readonly EventListItem[]): TimelineItem[] {
-  const eventsByMonth = groupByKey(events, ({ date }) => date.slice(0, 7));
-  return [...eventsByMonth].flatMap(([month, monthEvents]): TimelineItem[] => [
-    { kind: 'month', key: `month:${month}`, firstDay: `${month}-01` },
+  const eventsByMonth = groupByKey(events, ({ date }) => getMonthStart(date));
+  return [...eventsByMonth].flatMap(([firstDay, monthEvents]): TimelineItem[] => [
+    { kind: 'month', key: `month:${firstDay}`, firstDay },
     ...monthEvents.map((event, index): TimelineItem => ({
       kind: 'event',
       key: event.id,

@@ -25,7 +25,7 @@ export function FormDialog<Input>({
   onClose,
   children,
 }: FormDialogProps<Input>): ReactElement {
-  const { isSubmitting, submitForm } = useFormSubmission(form, ({ inputRef }) => inputRef.current?.focus());
+  const { isSubmitting, submitForm } = useFormSubmission(form);
   return (
     <AppDialog title={title} onClose={onClose}>
       {children}

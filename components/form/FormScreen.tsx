@@ -51,8 +51,7 @@ export function FormScreen<Input>({
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  function scrollToField({ containerRef, inputRef }: FieldRefs): void {
-    inputRef.current?.focus();
+  function scrollToField({ containerRef }: FieldRefs): void {
     if (contentRef.current === null) return;
     containerRef.current?.measureLayout(contentRef.current, (_left, top) => {
       scrollViewRef.current?.scrollTo({ y: Math.max(top - SPACING.screen, 0) });

@@ -21,7 +21,7 @@ export function InputField<Input>({
   ...fieldProps
 }: InputFieldProps<Input>): ReactElement {
   const { form, name, label, hint } = fieldProps;
-  const { value, setValue, errorMessage, containerRef, inputRef } = useFormField(fieldProps);
+  const { value, setValue, markTouched, errorMessage, containerRef, inputRef } = useFormField(fieldProps);
   // Rewriting the text during typing breaks Japanese input on iOS, so it is formatted only on blur or
   // when other code changes the value.
   const [draft, setDraft] = useState<{ text: string; value: unknown } | null>(null);
@@ -30,6 +30,11 @@ export function InputField<Input>({
     const parsedValue = parseText(text);
     setDraft({ text, value: parsedValue });
     setValue(parsedValue);
+  }
+
+  function handleBlur(): void {
+    setDraft(null);
+    markTouched();
   }
 
   const returnKeyProps: Partial<InputBoxProps> = {
@@ -47,7 +52,7 @@ export function InputField<Input>({
         isInvalid={errorMessage !== undefined}
         value={draft !== null && draft.value === value ? draft.text : formatValue(value)}
         onChangeText={handleChangeText}
-        onBlur={() => setDraft(null)}
+        onBlur={handleBlur}
         {...(inputProps?.multiline ? {} : returnKeyProps)}
         {...inputProps}
       />

@@ -25,6 +25,8 @@ type EntityFormOptions<Input> = {
   defaultValues: FormValues<NoInfer<Input>>;
   /** Every field name in display order. It determines the Return key's target and the first error. */
   fieldOrder: readonly FieldName<NoInfer<Input>>[];
+  /** By default, errors first appear on submission. */
+  shouldValidateOnBlur?: boolean;
 };
 
 /**
@@ -35,11 +37,13 @@ export function useEntityForm<Input>({
   schema,
   defaultValues,
   fieldOrder,
+  shouldValidateOnBlur,
 }: EntityFormOptions<Input>): EntityForm<Input> {
   const initialValues: FieldValues = defaultValues;
   const methods = useForm<FieldValues, unknown, Input>({
     resolver: zodResolver(schema),
     defaultValues: initialValues,
+    mode: shouldValidateOnBlur ? 'onTouched' : 'onSubmit',
     shouldFocusError: false,
   });
   const [fieldRegistry] = useState(() => createFieldRegistry(fieldOrder));

@@ -18,6 +18,7 @@ type FormField = FieldRefs & {
   value: unknown;
   errorMessage: string | undefined;
   setValue: (value: unknown) => void;
+  markTouched: () => void;
 };
 
 /** Connects a field component to the form's values, errors and field registry. */
@@ -31,6 +32,7 @@ export function useFormField<Input>({ form, name }: Pick<FieldProps<Input>, 'for
   return {
     value: field.value,
     setValue: field.onChange,
+    markTouched: field.onBlur,
     errorMessage: fieldState.error?.message,
     containerRef,
     inputRef,

@@ -18,7 +18,7 @@ type FormSubmission<Input> = {
 /** Validates and saves. A schema or rule error is displayed at its field; any other error in a toast. */
 export function useFormSubmission<Input>(
   form: EntityForm<Input>,
-  scrollToField: (field: FieldRefs) => void,
+  scrollToField?: (field: FieldRefs) => void,
 ): FormSubmission<Input> {
   const [isSubmitting, setIsSubmitting] = useState(false);
   // State updates are asynchronous, so only a ref can block a second press within the same frame.
@@ -27,7 +27,8 @@ export function useFormSubmission<Input>(
   function showFirstError(fieldNames: string[]): void {
     const field = form.fieldRegistry.findFirstField(fieldNames);
     if (field) {
-      scrollToField(field);
+      field.inputRef.current?.focus();
+      scrollToField?.(field);
       return;
     }
     showErrorToast(fieldNames.map((name) => form.methods.getFieldState(name).error?.message).join(' '));

@@ -10,4 +10,11 @@ export const TABS: readonly Tab[] = [
     activeIcon: 'office-building',
   },
   { routeName: 'records', label: 'Records', icon: 'notebook-outline', activeIcon: 'notebook' },
+  { routeName: 'analysis', label: 'Analysis', icon: 'chart-box-outline', activeIcon: 'chart-box' },
+  {
+    routeName: 'glossary',
+    label: 'Glossary',
+    icon: 'book-open-page-variant-outline',
+    activeIcon: 'book-open-page-variant',
+  },
 ];

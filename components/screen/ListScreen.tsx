@@ -12,7 +12,7 @@ import { useScreenScroll } from './use-screen-scroll';
 // FlashList otherwise keeps the first visible row in position, which hides a row inserted above it.
 const CONTENT_POSITION_CONFIG = { disabled: true };
 
-type ListScreenProps<Item> = ScreenHeaderProps &
+export type ListScreenProps<Item> = ScreenHeaderProps &
   Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached'> & {
     /** Content between the title and the first item. */
     header?: ReactNode;

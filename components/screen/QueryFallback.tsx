@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppButton } from '@/components/ui/AppButton';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
+import { capitalizeText } from '@/lib/utils/format-text';
 
 import { LoadingPlaceholder, type PlaceholderLayout } from './LoadingPlaceholder';
 import { navigateBack } from './ScreenFrame';
@@ -28,7 +29,7 @@ export function QueryFallback({ query, subject, layout = 'list' }: QueryFallback
     );
   }
   if (query.data === null) {
-    const title = `${subject.charAt(0).toUpperCase()}${subject.slice(1)} is no longer in your notebook`;
+    const title = `${capitalizeText(subject)} is no longer in your notebook`;
     return (
       <EmptyMessage
         icon="file-question-outline"

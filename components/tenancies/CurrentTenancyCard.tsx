@@ -32,7 +32,7 @@ export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactEle
       )}
       {currentTenancy && (
         <MetricGrid
-          columnCount={3}
+          isCompact
           metrics={[
             { label: 'Rent', value: formatMoney(currentRent) },
             { label: 'Common fee', value: formatMoney(currentTenancy.commonFee) },

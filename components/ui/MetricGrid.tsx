@@ -4,24 +4,33 @@ import { View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { createThemedStyles } from '@/lib/theme/theme-context';
 import { SPACING } from '@/lib/theme/tokens';
+import type { FigureTermId } from '@/types/glossary';
 
 import { AppText } from './AppText';
+import { FigureLabel } from './FigureLabel';
 
-export type Metric = { label: string; value: string; caption?: string; tone?: Tone };
+export type Metric = { label: string; value: string; caption?: string; tone?: Tone; termId?: FigureTermId };
 
-type MetricGridProps = { metrics: readonly Metric[]; columnCount?: 2 | 3 };
+type MetricGridProps = {
+  metrics: readonly Metric[];
+  /** Fits up to four cells on a line instead of two. */
+  isCompact?: boolean;
+};
 
 /** Ruled cells for a `DividedCard`. A cell wider than its column wraps to its own line. */
-export function MetricGrid({ metrics, columnCount = 2 }: MetricGridProps): ReactElement {
+export function MetricGrid({ metrics, isCompact }: MetricGridProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.clip}>
       <View style={styles.grid}>
-        {metrics.map(({ label, value, caption, tone }) => (
-          <View key={label} role="group" aria-label={label} style={[styles.cell, columnCount === 3 && styles.narrowCell]}>
-            <AppText variant="secondary" tone="neutral">
-              {label}
-            </AppText>
+        {metrics.map(({ label, value, caption, tone, termId }) => (
+          <View
+            key={label}
+            role="group"
+            aria-label={label}
+            style={[styles.cell, isCompact && styles.compactCell]}
+          >
+            <FigureLabel label={label} termId={termId} />
             <AppText variant="figure" tone={tone}>
               {value}
             </AppText>
@@ -52,5 +61,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderTopWidth: 1,
     borderLeftWidth: 1,
   },
-  narrowCell: { minWidth: '33.3%' },
+  compactCell: { minWidth: '22%' },
 }));

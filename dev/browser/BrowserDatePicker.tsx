@@ -1,10 +1,9 @@
-import { type ReactElement, useRef } from 'react';
-
 import { AppButton } from '@/components/ui/AppButton';
 import { Sheet } from '@/components/ui/Sheet';
 import type { DatePickerProps } from '@/lib/services/app-services';
 import { useTheme } from '@/lib/theme/theme-context';
 import { FONT_FAMILIES, RADII } from '@/lib/theme/tokens';
+import { type ReactElement, useRef } from 'react';
 
 export function BrowserDatePicker({
   title,

@@ -1,10 +1,10 @@
 import type { AppServices } from '@/lib/services/app-services';
 import { openExpoSqlDriver } from '@/lib/services/device/sql-driver';
 
-import { seedEmptyNotebook } from '../samples/seed-notebook';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileService } from './file-service';
 import { instrumentSqlDriver } from './instrumented-sql-driver';
+import { seedEmptyNotebook } from '../samples/seed-notebook';
 
 /** Reads the `sample`, `seed` and `fault` parameters of the page's initial URL. */
 export function createBrowserServices(): AppServices {

@@ -9,8 +9,17 @@ export function roundDecimal(value: Decimal, fractionDigits: number): number {
   return rounded.isZero() ? 0 : rounded.toNumber();
 }
 
-/** Returns `part / whole × 100` rounded to two decimals, or null if `whole` is 0. */
+/** Like `roundDecimal`, but returns null for the result of a division by zero or of a NaN operand. */
+export function roundIfFinite(value: Decimal, fractionDigits: number): number | null {
+  return value.isFinite() ? roundDecimal(value, fractionDigits) : null;
+}
+
+/** Returns `part / whole × 100` rounded to two decimals, or null if that is not finite. */
 export function calculatePercentage(part: Decimal.Value, whole: Decimal.Value): number | null {
-  const divisor = new PreciseDecimal(whole);
-  return divisor.isZero() ? null : roundDecimal(new PreciseDecimal(part).times(100).dividedBy(divisor), 2);
+  return roundIfFinite(new PreciseDecimal(part).times(100).dividedBy(whole), 2);
+}
+
+/** Returns `first - second` without binary floating-point error, or null if either is null. */
+export function calculateDifference(first: number | null, second: number | null): number | null {
+  return first === null || second === null ? null : new PreciseDecimal(first).minus(second).toNumber();
 }

@@ -9,9 +9,7 @@ const EXCERPT_TRAILING_LENGTH = 48;
 
 /** Splits `text` into alternating matched and unmatched segments. `searchTerms` are normalized. */
 export function splitBySearchMatches(text: string, searchTerms: readonly string[]): TextSegment[] {
-  return searchTerms.length === 0
-    ? [{ text, isMatch: false }]
-    : mergeSegments(markClusters(text, searchTerms));
+  return mergeSegments(markClusters(text, searchTerms));
 }
 
 /** Returns the segments around the first match as a single line, or null if `text` has no match. */

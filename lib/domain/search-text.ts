@@ -19,6 +19,7 @@ export function splitSearchTerms(searchQuery: string): string[] {
 }
 
 export function matchesSearchTerms(text: string, searchTerms: readonly string[]): boolean {
+  if (searchTerms.length === 0) return true;
   const normalizedText = normalizeSearchText(text);
   return searchTerms.every((term) => normalizedText.includes(term));
 }

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Building, BuildingDependentCounts, BuildingInput } from '@/types/building';
-import type { BuildingOverview, BuildingSummary } from '@/types/occupancy';
+import type { AttentionSummary } from '@/types/health';
+import type { BuildingOverview, BuildingSummary, OccupancyTrend, TrendRange } from '@/types/occupancy';
 
+import { useHealthOptions } from './use-health';
 import { type Mutation, useRepository, useRepositoryMutation, useRepositoryQuery } from './use-repository';
 import { useToday } from './use-today';
 
@@ -14,10 +16,25 @@ export function useBuilding(buildingId: string): UseQueryResult<Building | null>
   return useRepositoryQuery(['building', buildingId], (repository) => repository.getBuilding(buildingId));
 }
 
-export function useBuildingSummaries(): UseQueryResult<BuildingSummary[]> {
+export type Portfolio = { summaries: BuildingSummary[]; attention: AttentionSummary };
+
+export function usePortfolio(): UseQueryResult<Portfolio> {
+  const options = useHealthOptions();
+  return useRepositoryQuery(['portfolio', options], async (repository) => ({
+    summaries: await repository.listBuildingSummaries(options.today),
+    attention: await repository.getAttentionSummary(options),
+  }));
+}
+
+export function useOccupancyTrend(
+  buildingId: string,
+  range: TrendRange,
+): UseQueryResult<OccupancyTrend | null> {
   const today = useToday();
-  return useRepositoryQuery(['buildingSummaries', today], (repository) =>
-    repository.listBuildingSummaries(today),
+  return useRepositoryQuery(
+    ['occupancyTrend', buildingId, range, today],
+    (repository) => repository.getOccupancyTrend(buildingId, range, today),
+    { shouldKeepPreviousData: true },
   );
 }
 

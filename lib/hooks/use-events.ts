@@ -8,6 +8,7 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import type { Building } from '@/types/building';
+import type { IsoDate } from '@/types/common';
 import type {
   BuildingEvent,
   EventCursor,
@@ -88,6 +89,10 @@ export function useSaveEvent(eventId: string | undefined): Mutation<EventInput> 
   return useRepositoryMutation(async (repository, input) => {
     await (eventId ? repository.updateEvent(eventId, input) : repository.createEvent(input));
   }, 'Record saved');
+}
+
+export function useMarkEventDone(eventId: string): Mutation<IsoDate> {
+  return useRepositoryMutation((repository, date) => repository.markEventDone(eventId, date), 'Marked done');
 }
 
 export function useDeleteEvent(): Mutation<string> {

@@ -1,21 +1,27 @@
 import { openDatabase } from '@/lib/database/open-database';
 import type { SqlDriver } from '@/lib/database/sql-driver';
 
+import { createAttentionRepository, type AttentionRepository } from './attention-repository';
 import { createBuildingRepository, type BuildingRepository } from './building-repository';
+import { createEquipmentRepository, type EquipmentRepository } from './equipment-repository';
 import { createEventRepository, type EventRepository } from './event-repository';
 import { createOccupancyRepository, type OccupancyRepository } from './occupancy-repository';
 import { createRentChangeRepository, type RentChangeRepository } from './rent-change-repository';
 import { createRepositoryContext, type RepositoryDependencies } from './repository-context';
+import { createScenarioRepository, type ScenarioRepository } from './scenario-repository';
 import { createSettingsRepository, type SettingsRepository } from './settings-repository';
 import { createTenancyRepository, type TenancyRepository } from './tenancy-repository';
 import { createTimelineRepository, type TimelineRepository } from './timeline-repository';
 import { createUnitRepository, type UnitRepository } from './unit-repository';
 
 /** The use cases of the notebook. Each write validates its input and runs in one transaction. */
-export type Repository = BuildingRepository &
+export type Repository = AttentionRepository &
+  BuildingRepository &
+  EquipmentRepository &
   EventRepository &
   OccupancyRepository &
   RentChangeRepository &
+  ScenarioRepository &
   SettingsRepository &
   TenancyRepository &
   TimelineRepository &
@@ -27,10 +33,13 @@ export async function openRepository(
 ): Promise<Repository> {
   const context = createRepositoryContext(await openDatabase(driver), dependencies);
   return {
+    ...createAttentionRepository(context),
     ...createBuildingRepository(context),
+    ...createEquipmentRepository(context),
     ...createEventRepository(context),
     ...createOccupancyRepository(context),
     ...createRentChangeRepository(context),
+    ...createScenarioRepository(context),
     ...createSettingsRepository(context),
     ...createTenancyRepository(context),
     ...createTimelineRepository(context),

@@ -1,9 +1,8 @@
 import type { EventCursor, EventFilter, EventListItem, EventTotals } from '@/types/event';
 
 import { decodeRow, selectSingleRow } from './entity-reads';
-import { buildEventCondition } from './event-filter-sql';
+import { buildEventCondition, EVENT_LIST_ITEM_SQL } from './event-sql';
 import type { RepositoryContext } from './repository-context';
-import { buildSelectList } from './table-columns';
 
 export type TimelineRepository = {
   /** Returns up to `limit` events after `cursor`, in descending order of date and then of insertion. */
@@ -12,12 +11,6 @@ export type TimelineRepository = {
   /** Returns the distinct counterparts other than tenants, most recently used first. */
   listCounterparts(): Promise<string[]>;
 };
-
-const LIST_ITEM_SQL = `SELECT ${buildSelectList('events')}, insertionIndex,
-  (SELECT name FROM buildings WHERE id = events.buildingId) AS buildingName,
-  (SELECT label FROM units WHERE id = events.unitId) AS unitLabel,
-  (SELECT name FROM equipment WHERE id = events.equipmentId) AS equipmentName
-  FROM events`;
 
 // TOTAL returns 0 for no rows and cannot overflow, unlike SUM.
 const TOTALS_SQL = `SELECT COUNT(*) AS eventCount, TOTAL(cost) FILTER (WHERE status = 'done') AS totalSpent FROM events`;
@@ -31,7 +24,7 @@ export function createTimelineRepository({ database }: RepositoryContext): Timel
     listEvents: (filter, limit, cursor) =>
       database.runExclusive(async (driver) => {
         const condition = buildEventCondition(filter, cursor);
-        const sql = `${LIST_ITEM_SQL} WHERE ${condition.sql} ORDER BY date DESC, insertionIndex DESC LIMIT ?`;
+        const sql = `${EVENT_LIST_ITEM_SQL} WHERE ${condition.sql} ORDER BY date DESC, insertionIndex DESC LIMIT ?`;
         const rows = await driver.selectRows<EventListItem>(sql, [...condition.parameters, limit]);
         return rows.map(decodeRow);
       }),

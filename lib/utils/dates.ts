@@ -2,7 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { formatISO } from 'date-fns/formatISO';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import type { IsoDate } from '@/types/common';
 
@@ -44,4 +46,14 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 export function countMonthsBetween(startDate: IsoDate, endDate: IsoDate): number {
   const monthCount = differenceInCalendarMonths(toLocalDate(endDate), toLocalDate(startDate));
   return addMonthsToDate(startDate, monthCount) <= endDate ? monthCount : monthCount - 1;
+}
+
+/** Returns the last day of each month from that of `startDate` to that of `endDate`. */
+export function listMonthEnds(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
+  const months = eachMonthOfInterval({ start: toLocalDate(startDate), end: toLocalDate(endDate) });
+  return months.map((month) => toIsoDate(lastDayOfMonth(month)));
+}
+
+export function getMonthStart(date: IsoDate): IsoDate {
+  return `${date.slice(0, 7)}-01`;
 }

@@ -48,3 +48,17 @@ export function formatSigned(
 ): string {
   return `${difference !== null && difference > 0 ? '+' : ''}${formatValue(difference)}`;
 }
+
+const COMPACT_UNITS = [
+  { divisor: 1e12, suffix: 'T' },
+  { divisor: 1e9, suffix: 'B' },
+  { divisor: 1e6, suffix: 'M' },
+  { divisor: 1e3, suffix: 'k' },
+];
+
+/** Formats a chart axis tick: 600k or 1.5M. Hermes on iOS lacks Intl's compact notation. */
+export function formatCompactNumber(value: number): string {
+  const unit = COMPACT_UNITS.find(({ divisor }) => Math.abs(value) >= divisor);
+  // Adding 0 converts -0 to 0.
+  return unit ? `${formatNumber(value / unit.divisor)}${unit.suffix}` : formatNumber(value + 0);
+}

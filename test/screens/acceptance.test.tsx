@@ -4,7 +4,15 @@ import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../builders';
 import { OCCUPIED_NOTEBOOK, VACANT_NOTEBOOK } from '../notebooks';
 import { renderApp } from '../render-app';
-import { fillFields, getControl, getMetric, listControlLabels, openTab, pressButtons, submitForm } from '../user-actions';
+import {
+  fillFields,
+  getControl,
+  getMetric,
+  listControlLabels,
+  openTab,
+  pressButtons,
+  submitForm,
+} from '../user-actions';
 
 test('1: a fresh install has no buildings and a populated glossary', async () => {
   await renderApp();
@@ -58,10 +66,15 @@ test('5: a rent change updates the rent roll and the timeline', async () => {
 });
 
 test('9: a search filters the records until it is cleared', async () => {
-  const events = ['Pump seal', 'Roof leak', 'New water pump'].map((title, index) => buildEvent({ id: `event-${index}`, title }));
+  const events = ['Pump seal', 'Roof leak', 'New water pump'].map((title, index) =>
+    buildEvent({ id: `event-${index}`, title }),
+  );
   await renderApp({ ...VACANT_NOTEBOOK, events });
   await openTab('Records');
-  const listTitles = () => listControlLabels(/ · Repair · /).map((label) => label.split(' · ')[0]).sort();
+  const listTitles = () =>
+    listControlLabels(/ · Repair · /)
+      .map((label) => label.split(' · ')[0])
+      .sort();
 
   await fillFields({ 'Search records': 'pump' });
   expect(listTitles()).toEqual(['New water pump', 'Pump seal']);

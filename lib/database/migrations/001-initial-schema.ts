@@ -50,6 +50,7 @@ CREATE TABLE tenancies (
   tenantName TEXT
 ) STRICT;
 CREATE INDEX tenanciesByUnit ON tenancies (unitId, startDate);
+CREATE INDEX tenanciesByStartDate ON tenancies (startDate);
 CREATE INDEX tenanciesByEndDate ON tenancies (endDate);
 
 CREATE TABLE rentChanges (

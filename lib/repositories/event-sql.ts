@@ -2,6 +2,15 @@ import type { SqlValue } from '@/lib/database/sql-driver';
 import { splitSearchTerms } from '@/lib/domain/search-text';
 import type { EventCursor, EventFilter } from '@/types/event';
 
+import { buildSelectList } from './table-columns';
+
+/** Selects `EventListItem` rows, which need `decodeRow`. */
+export const EVENT_LIST_ITEM_SQL = `SELECT ${buildSelectList('events')}, insertionIndex,
+  (SELECT name FROM buildings WHERE id = events.buildingId) AS buildingName,
+  (SELECT label FROM units WHERE id = events.unitId) AS unitLabel,
+  (SELECT name FROM equipment WHERE id = events.equipmentId) AS equipmentName
+  FROM events`;
+
 type SqlFragment = { sql: string; parameters: SqlValue[] };
 
 /** Returns the WHERE expression for `filter` and the rows after `cursor`. Every value is a parameter. */

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { AttentionScreen } from '@/components/health/AttentionScreen';
+
+export default function AttentionRoute(): ReactElement {
+  return <AttentionScreen />;
+}

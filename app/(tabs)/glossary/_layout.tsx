@@ -1,0 +1,3 @@
+export { HeaderlessStack as default } from '@/components/navigation/HeaderlessStack';
+
+export const unstable_settings = { anchor: 'index' };

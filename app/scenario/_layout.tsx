@@ -1,0 +1,1 @@
+export { ScenarioStack as default } from '@/components/scenarios/ScenarioStack';

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { Tone } from '@/lib/theme/colors';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+import { useTheme } from '@/lib/theme/theme-context';
+
+export function LegendItem({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View style={styles.item}>
+      <View style={[styles.marker, { backgroundColor: tones[tone].graphic }]} />
+      <AppText variant="secondary" tone="neutral" style={layoutStyles.shrink}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  marker: { width: 9, height: 9, borderRadius: 5 },
+});

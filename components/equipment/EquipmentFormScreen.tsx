@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { FormBoundary } from '@/components/form/FormBoundary';
+import { FormScreen } from '@/components/form/FormScreen';
+import type { FormValues } from '@/components/form/use-entity-form';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { useBuilding } from '@/lib/hooks/use-buildings';
+import {
+  useCreateEquipment,
+  useDeleteEquipment,
+  useEquipmentDetail,
+  useUpdateEquipment,
+} from '@/lib/hooks/use-equipment';
+import { useCountEvents } from '@/lib/hooks/use-events';
+import { formatCount } from '@/lib/utils/format-number';
+import type { Building } from '@/types/building';
+import type { EquipmentDetail, EquipmentInput } from '@/types/equipment';
+
+import { EquipmentFields, useEquipmentForm } from './EquipmentFields';
+import { PresetSection } from './PresetSection';
+
+const BLANK_EQUIPMENT: FormValues<EquipmentInput> = {
+  name: null,
+  category: 'other',
+  unitId: null,
+  installedDate: null,
+  expectedLifeYears: null,
+  manualInspectedDate: null,
+  inspectionCycleMonths: null,
+  replacementCost: null,
+  notes: null,
+};
+
+export function NewEquipmentScreen({ buildingId }: { buildingId: string }): ReactElement {
+  const [savedCount, setSavedCount] = useState(0);
+  return (
+    <FormBoundary query={useBuilding(buildingId)} title="Add equipment" subject="this building">
+      {(building) => (
+        <NewEquipmentForm
+          key={savedCount}
+          building={building}
+          onAddAnother={() => setSavedCount(savedCount + 1)}
+        />
+      )}
+    </FormBoundary>
+  );
+}
+
+export function EditEquipmentScreen({ equipmentId }: { equipmentId: string }): ReactElement {
+  return (
+    <FormBoundary query={useEquipmentDetail(equipmentId)} title="Edit equipment" subject="this equipment">
+      {(equipment) => <EditEquipmentForm equipment={equipment} />}
+    </FormBoundary>
+  );
+}
+
+function NewEquipmentForm({
+  building,
+  onAddAnother,
+}: {
+  building: Building;
+  onAddAnother: () => void;
+}): ReactElement {
+  const form = useEquipmentForm(BLANK_EQUIPMENT);
+  const createEquipment = useCreateEquipment(building.id);
+
+  async function handleSave(input: EquipmentInput, navigate?: () => void): Promise<void> {
+    await createEquipment(input);
+    form.closeForm(navigate);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="Add equipment"
+      subtitle={building.name}
+      onSave={handleSave}
+      secondaryAction={{ label: 'Save and add another', onSave: (input) => handleSave(input, onAddAnother) }}
+    >
+      <PresetSection form={form} />
+      <EquipmentFields form={form} buildingId={building.id} />
+    </FormScreen>
+  );
+}
+
+function EditEquipmentForm({ equipment }: { equipment: EquipmentDetail }): ReactElement {
+  const form = useEquipmentForm(equipment);
+  const updateEquipment = useUpdateEquipment(equipment.id);
+  const deleteEquipment = useDeleteEquipment();
+  const countEvents = useCountEvents();
+  const { lastInspectedDate, manualInspectedDate } = equipment;
+
+  async function handleSave(input: EquipmentInput): Promise<void> {
+    await updateEquipment(input);
+    form.closeForm();
+  }
+
+  async function describeDeletion(): Promise<string> {
+    return `The building keeps its ${formatCount(await countEvents({ equipmentId: equipment.id }), 'record')}.`;
+  }
+
+  async function handleDelete(): Promise<void> {
+    await deleteEquipment(equipment.id);
+    form.closeForm(() => router.dismissTo(`/buildings/${equipment.buildingId}`));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="Edit equipment"
+      subtitle={equipment.buildingName}
+      actions={
+        <DeleteButton
+          accessibilityLabel="Delete equipment"
+          title={`Delete ${equipment.name}?`}
+          describeEffect={describeDeletion}
+          onConfirm={handleDelete}
+        />
+      }
+      onSave={handleSave}
+    >
+      <EquipmentFields
+        form={form}
+        buildingId={equipment.buildingId}
+        recordedInspectionDate={lastInspectedDate === manualInspectedDate ? null : lastInspectedDate}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DividedCard } from '@/components/ui/AppCard';
+import { AppText } from '@/components/ui/AppText';
+import { FigureLabel } from '@/components/ui/FigureLabel';
+import { calculateDifference } from '@/lib/domain/decimal';
+import type { ScenarioResult } from '@/lib/domain/scenario';
+import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+import { formatRatio, formatSigned, formatYield } from '@/lib/utils/format-number';
+import type { FigureTermId } from '@/types/glossary';
+
+type FigureUnit = 'money' | 'percent' | 'ratio';
+
+const FIGURES: { name: keyof ScenarioResult; label: string; termId: FigureTermId; unit: FigureUnit }[] = [
+  { name: 'cashFlow', label: 'Annual cash flow', termId: 'cash-flow', unit: 'money' },
+  { name: 'annualDebtService', label: 'Annual debt service', termId: 'annual-debt-service', unit: 'money' },
+  { name: 'monthlyPayment', label: 'Monthly payment', termId: 'monthly-payment', unit: 'money' },
+  { name: 'totalInterest', label: 'Total interest', termId: 'total-interest', unit: 'money' },
+  { name: 'dscr', label: 'DSCR', termId: 'dscr', unit: 'ratio' },
+  { name: 'grossYieldPct', label: 'Gross yield', termId: 'gross-yield', unit: 'percent' },
+  { name: 'netYieldPct', label: 'Net yield', termId: 'net-yield', unit: 'percent' },
+  { name: 'balanceYear5', label: 'Balance, year 5', termId: 'loan-balance', unit: 'money' },
+  { name: 'balanceYear10', label: 'Balance, year 10', termId: 'loan-balance', unit: 'money' },
+];
+
+export type ComparedScenario = { name: string; loanText: string; result: ScenarioResult };
+
+/** Each difference is `first` minus `second`. */
+export function ComparisonTable({
+  first,
+  second,
+}: {
+  first: ComparedScenario;
+  second: ComparedScenario;
+}): ReactElement {
+  const formatters = { money: useMoneyFormatter(), percent: formatYield, ratio: formatRatio };
+  return (
+    <DividedCard>
+      <View style={[layoutStyles.cardSection, styles.header]}>
+        {[first, second].map(({ name, loanText }, index) => (
+          <View key={index} style={layoutStyles.fill}>
+            <AppText
+              isBold
+              tone={index === 0 ? 'primary' : 'accent'}
+              style={index > 0 && styles.secondColumn}
+            >
+              {name}
+            </AppText>
+            <AppText variant="caption" tone="neutral" style={index > 0 && styles.secondColumn}>
+              {loanText}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {FIGURES.map(({ name, label, termId, unit }) => {
+        const formatValue = formatters[unit];
+        const difference = calculateDifference(first.result[name], second.result[name]);
+        return (
+          <View key={name} role="group" aria-label={label} style={styles.row}>
+            <View style={[layoutStyles.spreadRow, styles.labelRow]}>
+              <FigureLabel label={label} termId={termId} />
+              <AppText variant="secondary" tone="neutral" isTabular>
+                {difference === 0 ? 'Same' : formatSigned(difference, formatValue)}
+              </AppText>
+            </View>
+            <View style={layoutStyles.spreadRow}>
+              <AppText isBold isTabular tone="primary">
+                {formatValue(first.result[name])}
+              </AppText>
+              <AppText isBold isTabular tone="accent" style={styles.secondColumn}>
+                {formatValue(second.result[name])}
+              </AppText>
+            </View>
+          </View>
+        );
+      })}
+    </DividedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: 16 },
+  row: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
+  labelRow: { zIndex: 1 },
+  secondColumn: { marginLeft: 'auto', textAlign: 'right' },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen/Screen';
+import { DividedCard } from '@/components/ui/AppCard';
+import { LeadFigure } from '@/components/ui/LeadFigure';
+import { ProgressTrack } from '@/components/ui/ProgressTrack';
+import { Section } from '@/components/ui/Section';
+import { TableHeader, TableRow } from '@/components/ui/TableRow';
+import { calculateScenario, type ScenarioFigures } from '@/lib/domain/scenario';
+import { calculateBreakEvenVacancy, raiseInterestRate, raiseVacancyRate } from '@/lib/domain/scenario-stress';
+import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { formatPercent, formatRatio } from '@/lib/utils/format-number';
+
+import { getAmountTone } from './amount-tone';
+import type { ScenarioViewProps } from './ScenarioStack';
+
+export function StressTestScreen({ draft: { input } }: ScenarioViewProps): ReactElement {
+  const breakEvenPct = calculateBreakEvenVacancy(input);
+  return (
+    <Screen title="What if" subtitle={input.name}>
+      <DividedCard>
+        <LeadFigure
+          label="Break-even vacancy"
+          termId="break-even-vacancy"
+          value={formatPercent(breakEvenPct)}
+          caption={
+            breakEvenPct === null
+              ? 'Nothing is left over even with every unit let.'
+              : `Cash flow is zero at this vacancy rate. You assume ${formatPercent(input.vacancyRatePct)}.`
+          }
+        >
+          <ProgressTrack valuePct={breakEvenPct ?? 0} />
+        </LeadFigure>
+      </DividedCard>
+      <Section title="If things get worse">
+        <DividedCard>
+          <TableHeader columns={['Case', 'DSCR', 'Annual cash flow']} />
+          <StressCaseRow label="As entered" figures={input} />
+          <StressCaseRow
+            label="Interest +1 point"
+            figures={raiseInterestRate(input, 1)}
+            changedRate="interestPct"
+          />
+          <StressCaseRow
+            label="Interest +2 points"
+            figures={raiseInterestRate(input, 2)}
+            changedRate="interestPct"
+          />
+          <StressCaseRow
+            label="Vacancy +10 points"
+            figures={raiseVacancyRate(input, 10)}
+            changedRate="vacancyRatePct"
+          />
+        </DividedCard>
+      </Section>
+    </Screen>
+  );
+}
+
+type StressCaseRowProps = {
+  label: string;
+  figures: ScenarioFigures;
+  changedRate?: 'interestPct' | 'vacancyRatePct';
+};
+
+function StressCaseRow({ label, figures, changedRate }: StressCaseRowProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const { cashFlow, dscr } = calculateScenario(figures);
+  const tone = getAmountTone(cashFlow);
+  return (
+    <TableRow
+      label={label}
+      note={changedRate && `At ${formatPercent(figures[changedRate])}`}
+      cells={[
+        { column: 'DSCR', value: formatRatio(dscr), tone },
+        { column: 'Cash flow', value: formatMoney(cashFlow), tone },
+      ]}
+    />
+  );
+}

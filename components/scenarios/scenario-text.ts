@@ -1,0 +1,24 @@
+import { calculateDifference } from '@/lib/domain/decimal';
+import type { ScenarioFigures, ScenarioResult } from '@/lib/domain/scenario';
+import type { MoneyFormatter } from '@/lib/hooks/use-settings';
+import { formatCount, formatPercent } from '@/lib/utils/format-number';
+
+export function describeLoan(
+  { loanAmount, interestPct, termYears }: ScenarioFigures,
+  formatMoney: MoneyFormatter,
+): string {
+  if (loanAmount === 0) return 'No loan';
+  return `${formatMoney(loanAmount)} at ${formatPercent(interestPct)} for ${formatCount(termYears, 'year')}`;
+}
+
+/** Returns "¥1,073,595 less" or "¥2,099,014 more" for `first` relative to `second`. */
+export function describeDifference(
+  figure: keyof ScenarioResult,
+  first: ScenarioResult,
+  second: ScenarioResult,
+  formatMoney: MoneyFormatter,
+): string {
+  const difference = calculateDifference(first[figure], second[figure]);
+  if (!difference) return 'The same';
+  return `${formatMoney(Math.abs(difference))} ${difference < 0 ? 'less' : 'more'}`;
+}
