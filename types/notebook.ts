@@ -19,3 +19,5 @@ export type TableName = keyof EntityByTable;
 
 /** Every entity of a notebook. `events` is in insertion order. */
 export type NotebookData = { [Table in TableName]: EntityByTable[Table][] };
+
+export type RowCounts = Record<TableName, number>;

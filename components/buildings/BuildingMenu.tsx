@@ -14,6 +14,12 @@ export function BuildingMenu({ building }: { building: Building }): ReactElement
       title={building.name}
       items={[
         {
+          label: 'Yearly summary',
+          description: 'Rent, spending and occupancy',
+          icon: 'calendar-check',
+          onPress: () => router.navigate(`/buildings/summary?buildingId=${building.id}`),
+        },
+        {
           label: 'Add several units',
           description: 'Floors × units per floor',
           icon: 'view-grid-plus',

@@ -15,6 +15,7 @@ import type { EventFilter } from '@/types/event';
 
 import { openNewEventForm } from './event-routes';
 import { EventFilterBar } from './EventFilterBar';
+import { EventListMenu } from './EventListMenu';
 import { EventRow } from './EventRow';
 import { buildTimelineItems, type TimelineItem } from './timeline-items';
 import { useEventFilter } from './use-event-filter';
@@ -92,7 +93,10 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
       isTabRoot={isTabRoot}
       actions={
         hasControls && (
-          <HeaderButton icon="plus" accessibilityLabel="Add record" isPrimary onPress={addEvent} />
+          <>
+            {isTabRoot && <EventListMenu filter={filter} />}
+            <HeaderButton icon="plus" accessibilityLabel="Add record" isPrimary onPress={addEvent} />
+          </>
         )
       }
       header={

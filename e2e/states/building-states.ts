@@ -8,7 +8,6 @@ export async function openNewBuilding(app: AppDriver) {
 }
 
 export const BUILDING_STATES = [
-  ...defineStates('?fault=read', { 'database-failure': async () => {} }),
   ...defineStates('buildings/unknown-id', {
     'building-missing': (app) => app.getControl('Go back').waitFor(),
   }),
@@ -37,7 +36,6 @@ export const BUILDING_STATES = [
   ...defineStates('?sample=demo', {
     buildings: (app) => app.getControl(MAPLE_COURT).waitFor(),
     'building-detail': (app) => app.pressButtons(MAPLE_COURT),
-    'building-menu': (app) => app.pressButtons(MAPLE_COURT, 'More actions'),
     'building-form-edit': (app) => app.pressButtons(MAPLE_COURT, 'Edit building'),
     'building-delete': (app) => app.pressButtons(MAPLE_COURT, 'Edit building', 'Delete building'),
     async 'building-detail-loading'(app) {

@@ -2,7 +2,9 @@ import { openDatabase } from '@/lib/database/open-database';
 import type { SqlDriver } from '@/lib/database/sql-driver';
 
 import { createAttentionRepository, type AttentionRepository } from './attention-repository';
+import { createBackupRepository, type BackupRepository } from './backup-repository';
 import { createBuildingRepository, type BuildingRepository } from './building-repository';
+import { createCsvRepository, type CsvRepository } from './csv-repository';
 import { createEquipmentRepository, type EquipmentRepository } from './equipment-repository';
 import { createEventRepository, type EventRepository } from './event-repository';
 import { createOccupancyRepository, type OccupancyRepository } from './occupancy-repository';
@@ -16,7 +18,9 @@ import { createUnitRepository, type UnitRepository } from './unit-repository';
 
 /** The use cases of the notebook. Each write validates its input and runs in one transaction. */
 export type Repository = AttentionRepository &
+  BackupRepository &
   BuildingRepository &
+  CsvRepository &
   EquipmentRepository &
   EventRepository &
   OccupancyRepository &
@@ -34,7 +38,9 @@ export async function openRepository(
   const context = createRepositoryContext(await openDatabase(driver), dependencies);
   return {
     ...createAttentionRepository(context),
+    ...createBackupRepository(context),
     ...createBuildingRepository(context),
+    ...createCsvRepository(context),
     ...createEquipmentRepository(context),
     ...createEventRepository(context),
     ...createOccupancyRepository(context),

@@ -1,0 +1,3 @@
+import { defineStates } from './screen-state';
+
+export const SETTINGS_STATES = [...defineStates('?fault=read', { 'database-failure': async () => {} })];
