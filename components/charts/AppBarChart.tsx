@@ -1,37 +1,36 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import type { Tone } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/theme-context';
 import { formatCompactNumber } from '@/lib/utils/format-number';
 
 import { type ChartPoint, getValueDomain, useChartLayout } from './chart-layout';
 
-type AppBarChartProps = { points: readonly ChartPoint[]; accessibilityLabel: string; tone?: Tone };
+type AppBarChartProps = { points: readonly ChartPoint[]; accessibilityLabel: string };
 
-/** Draws negative values in the danger colour. */
+/** Draws a negative `value` in the danger colour, or a `comparisonValue` as a grey bar beside it. */
 export const AppBarChart = memo(function AppBarChart({
   points,
   accessibilityLabel,
-  tone = 'primary',
 }: AppBarChartProps): ReactElement {
   const { tones } = useTheme();
+  const hasComparison = points.some(({ comparisonValue }) => comparisonValue !== undefined);
   const data = useMemo(
     () =>
-      points.map(({ label, value }) => ({
+      points.map(({ label, value, comparisonValue }) => ({
         label,
+        comparisonValue,
         positive: value > 0 ? value : null,
         negative: value < 0 ? value : null,
       })),
     [points],
   );
-  const series = useMemo(
-    () => [
-      { yKey: 'positive' as const, color: tones[tone].graphic },
-      { yKey: 'negative' as const, color: tones.danger.graphic },
-    ],
-    [tones, tone],
-  );
+  const series = useMemo(() => {
+    const positiveSeries = { yKey: 'positive' as const, color: tones.primary.graphic };
+    return hasComparison
+      ? [{ yKey: 'comparisonValue' as const, color: tones.neutral.graphic }, positiveSeries]
+      : [positiveSeries, { yKey: 'negative' as const, color: tones.danger.graphic }];
+  }, [tones, hasComparison]);
   return (
     <BarChart
       {...useChartLayout()}
@@ -39,7 +38,7 @@ export const AppBarChart = memo(function AppBarChart({
       data={data}
       xKey="label"
       series={series}
-      mode="stacked"
+      mode={hasComparison ? 'grouped' : 'stacked'}
       legend={false}
       yDomain={getValueDomain(points)}
       yTickCount={3}

@@ -12,7 +12,7 @@ const LABEL_HEIGHT = 60;
 // The screen padding, the card border and a margin that keeps the chart inside the card's corners.
 const HORIZONTAL_INSET = SPACING.screen + 4;
 
-export type ChartPoint = { label: string; value: number };
+export type ChartPoint = { label: string; value: number; comparisonValue?: number };
 
 /** Returns the size and theme of a chart that spans a card. SVG text ignores the system text size. */
 export function useChartLayout(): { width: number; height: number; theme: CartesianChartTheme } {
@@ -43,5 +43,7 @@ export const ZERO_TO_HUNDRED_DOMAIN: [number, number] = [0, 100];
 
 /** An all-zero series gets a fixed domain, because its automatic one has fractional, negative ticks. */
 export function getValueDomain(points: readonly ChartPoint[]): typeof AUTOMATIC_DOMAIN | [number, number] {
-  return points.some(({ value }) => value !== 0) ? AUTOMATIC_DOMAIN : ZERO_TO_HUNDRED_DOMAIN;
+  return points.some(({ value, comparisonValue = 0 }) => value !== 0 || comparisonValue !== 0)
+    ? AUTOMATIC_DOMAIN
+    : ZERO_TO_HUNDRED_DOMAIN;
 }

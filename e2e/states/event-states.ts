@@ -22,6 +22,9 @@ export const EVENT_STATES = [
       await openRecords(app, /^Dates:/);
       await app.chooseOption('Choose dates…');
     },
+    summary: (app) => openRecords(app, 'More actions', 'Yearly summary'),
+    'summary-current-year': (app) => openRecords(app, 'More actions', 'Yearly summary', 'Next year'),
+    'summary-records': (app) => openRecords(app, 'More actions', 'Yearly summary', /^Repairs/),
     'record-form-new': (app) => openRecords(app, 'Add record'),
     'record-form-edit': (app) => openRecords(app, /^Pump pressure switch/),
     'record-date-picker': (app) => openRecords(app, 'Add record', 'Open calendar: Date'),
@@ -31,5 +34,8 @@ export const EVENT_STATES = [
       await app.chooseOption('Riverside House');
     },
   }),
-  ...defineStates('?sample=extreme', { 'records-extreme': (app) => openRecords(app) }),
+  ...defineStates('?sample=extreme', {
+    'records-extreme': (app) => openRecords(app),
+    'summary-extreme': (app) => openRecords(app, 'More actions', 'Yearly summary'),
+  }),
 ];

@@ -1,3 +1,4 @@
+import type { SqlDriver } from '@/lib/database/sql-driver';
 import { assertDatesWithinLimit } from '@/lib/domain/date-limit';
 import { RuleViolationError } from '@/lib/domain/rule-violation';
 import { sortByLabel } from '@/lib/utils/collections';
@@ -31,10 +32,7 @@ const DEPENDENT_COUNTS_SQL = `SELECT
 export function createBuildingRepository(context: RepositoryContext): BuildingRepository {
   const { database, writeNotebook, createId, getToday, getTimestamp } = context;
   return {
-    listBuildings: () =>
-      database.runExclusive(async (driver) =>
-        sortByLabel(await selectEntities(driver, 'buildings'), ({ name }) => name),
-      ),
+    listBuildings: () => database.runExclusive(selectBuildings),
 
     getBuilding: (buildingId) =>
       database.runExclusive((driver) => findEntity(driver, 'buildings', buildingId)),
@@ -69,6 +67,10 @@ export function createBuildingRepository(context: RepositoryContext): BuildingRe
 
     deleteBuilding: (buildingId) => writeNotebook((driver) => deleteEntity(driver, 'buildings', buildingId)),
   };
+}
+
+export async function selectBuildings(driver: SqlDriver): Promise<Building[]> {
+  return sortByLabel(await selectEntities(driver, 'buildings'), ({ name }) => name);
 }
 
 function validateBuilding(input: BuildingInput, stored: Building | null, today: IsoDate): BuildingInput {

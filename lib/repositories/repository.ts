@@ -9,6 +9,7 @@ import { createEquipmentRepository, type EquipmentRepository } from './equipment
 import { createEventRepository, type EventRepository } from './event-repository';
 import { createOccupancyRepository, type OccupancyRepository } from './occupancy-repository';
 import { createRentChangeRepository, type RentChangeRepository } from './rent-change-repository';
+import { createReportRepository, type ReportRepository } from './report-repository';
 import { createRepositoryContext, type RepositoryDependencies } from './repository-context';
 import { createScenarioRepository, type ScenarioRepository } from './scenario-repository';
 import { createSettingsRepository, type SettingsRepository } from './settings-repository';
@@ -25,6 +26,7 @@ export type Repository = AttentionRepository &
   EventRepository &
   OccupancyRepository &
   RentChangeRepository &
+  ReportRepository &
   ScenarioRepository &
   SettingsRepository &
   TenancyRepository &
@@ -45,6 +47,7 @@ export async function openRepository(
     ...createEventRepository(context),
     ...createOccupancyRepository(context),
     ...createRentChangeRepository(context),
+    ...createReportRepository(context),
     ...createScenarioRepository(context),
     ...createSettingsRepository(context),
     ...createTenancyRepository(context),

@@ -54,6 +54,11 @@ export function listMonthEnds(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
   return months.map((month) => toIsoDate(lastDayOfMonth(month)));
 }
 
+export function listMonthEndsOfYear(year: number): IsoDate[] {
+  const { startDate, endDate } = getYearRange(year);
+  return listMonthEnds(startDate, endDate);
+}
+
 export function getMonthStart(date: IsoDate): IsoDate {
   return `${date.slice(0, 7)}-01`;
 }
