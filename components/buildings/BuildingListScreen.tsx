@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,8 @@ import { AttentionSummaryRow } from '@/components/health/AttentionSummaryRow';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
+import { ExportReminderRow } from '@/components/settings/ExportReminderRow';
+import { RestoreButton } from '@/components/settings/RestoreButton';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
@@ -20,7 +23,14 @@ import { BuildingCard } from './BuildingCard';
 import { NoBuildingsMessage, openNewBuildingForm } from './NoBuildingsMessage';
 import { PortfolioTotals } from './PortfolioTotals';
 
-const HEADER_PROPS = { title: 'Buildings', isTabRoot: true };
+const SETTINGS_BUTTON = (
+  <HeaderButton
+    icon="cog-outline"
+    accessibilityLabel="Settings"
+    onPress={() => router.navigate('/settings')}
+  />
+);
+const HEADER_PROPS = { title: 'Buildings', isTabRoot: true, actions: SETTINGS_BUTTON };
 
 export function BuildingListScreen(): ReactElement {
   return (
@@ -30,7 +40,9 @@ export function BuildingListScreen(): ReactElement {
           <BuildingList portfolio={portfolio} />
         ) : (
           <Screen {...HEADER_PROPS} subtitle="Your notebook, kept on this phone">
-            <NoBuildingsMessage message="Keep its units, tenants, repairs and equipment in one place. No account needed." />
+            <NoBuildingsMessage message="Keep its units, tenants, repairs and equipment in one place. No account needed.">
+              <RestoreButton />
+            </NoBuildingsMessage>
           </Screen>
         )
       }
@@ -62,12 +74,21 @@ const BuildingList = memo(function BuildingList({
         formatCount(totals.unitCount, 'unit'),
       )}
       actions={
-        <HeaderButton icon="plus" accessibilityLabel="Add building" isPrimary onPress={openNewBuildingForm} />
+        <>
+          {SETTINGS_BUTTON}
+          <HeaderButton
+            icon="plus"
+            accessibilityLabel="Add building"
+            isPrimary
+            onPress={openNewBuildingForm}
+          />
+        </>
       }
       header={
         <>
           {ownedSummaries.length >= 2 && <PortfolioTotals occupancy={totals} />}
           <AttentionSummaryRow attention={attention} />
+          <ExportReminderRow />
         </>
       }
       data={items}

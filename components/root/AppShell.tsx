@@ -10,6 +10,8 @@ import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { TextScaleProvider } from '@/components/ui/TextScaleProvider';
 import { createQueryClient } from '@/lib/hooks/query-client';
+import { useSettings } from '@/lib/hooks/use-settings';
+import { useServices } from '@/lib/services/services-context';
 
 import { NotebookProvider } from './NotebookProvider';
 
@@ -31,6 +33,11 @@ export function AppShell(): ReactElement {
 }
 
 function RootNavigator(): ReactElement {
+  const { setNativeThemeMode } = useServices();
+  const { theme } = useSettings();
+  useEffect(() => {
+    setNativeThemeMode?.(theme);
+  }, [setNativeThemeMode, theme]);
   useEffect(() => {
     hideSplashScreen();
   }, []);

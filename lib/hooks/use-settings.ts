@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 
 import { formatMoney } from '@/lib/utils/format-number';
 import { createRequiredContext } from '@/lib/utils/required-context';
-import type { Settings } from '@/types/settings';
+import type { Preferences, Settings } from '@/types/settings';
 
-import { useRepository } from './use-repository';
+import { type Mutation, useRepository, useRepositoryMutation } from './use-repository';
 
 export const [SettingsContext, useSettings] = createRequiredContext<Settings>('SettingsContext');
 
@@ -13,6 +13,10 @@ export const [SettingsContext, useSettings] = createRequiredContext<Settings>('S
 export function useSettingsQuery(): UseQueryResult<Settings> {
   const repository = useRepository();
   return useQuery({ queryKey: ['settings'], queryFn: () => repository.getSettings() });
+}
+
+export function useUpdatePreferences(): Mutation<Partial<Preferences>> {
+  return useRepositoryMutation((repository, changes) => repository.updatePreferences(changes));
 }
 
 export type MoneyFormatter = (amount: number | null) => string;

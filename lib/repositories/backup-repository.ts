@@ -1,13 +1,116 @@
-import type { RowCounts } from '@/types/notebook';
+import type { SqlDriver } from '@/lib/database/sql-driver';
+import { sumValues } from '@/lib/utils/collections';
+import { createProgressCounter } from '@/lib/utils/progress';
+import type {
+  EntityByTable,
+  NotebookSnapshot,
+  ProgressListener,
+  RowCounts,
+  TableName,
+} from '@/types/notebook';
 
-import { selectSingleRow } from './entity-reads';
+import { selectEntities, selectSingleRow } from './entity-reads';
+import { upsertNotebookData } from './entity-writes';
 import type { RepositoryContext } from './repository-context';
+import { savePreferences, selectSettings } from './settings-repository';
 import { TABLE_NAMES } from './table-columns';
 
-export type BackupRepository = { countRows(): Promise<RowCounts> };
+export type BackupRepository = {
+  countRows(): Promise<RowCounts>;
+  /** Reads every table in insertion order. No write interleaves. */
+  getSnapshot(onProgress?: ProgressListener): Promise<NotebookSnapshot>;
+  /** Sets `lastExportedAt` and clears `firstUnexportedChangeAt`. */
+  recordExport(): Promise<void>;
+  /** `snapshot` must have been validated by `parseBackup`. */
+  replaceAllData(snapshot: NotebookSnapshot, onProgress?: ProgressListener): Promise<void>;
+  /** Deletes every row and restores the default settings. */
+  eraseAllData(onProgress?: ProgressListener): Promise<void>;
+  /** Removes the content of deleted rows from the database file and its write-ahead log. */
+  compactDatabase(): Promise<void>;
+};
+
+const PAGE_ROW_COUNT = 2000;
 
 const ROW_COUNTS_SQL = `SELECT ${TABLE_NAMES.map((table) => `(SELECT COUNT(*) FROM ${table}) AS ${table}`).join(', ')}`;
 
-export function createBackupRepository({ database }: RepositoryContext): BackupRepository {
-  return { countRows: () => database.runExclusive((driver) => selectSingleRow(driver, ROW_COUNTS_SQL)) };
+// The columns that are not listed take their defaults from the schema.
+const RESET_SETTINGS_SQL = 'REPLACE INTO settings (id, schemaVersion) SELECT id, schemaVersion FROM settings';
+
+export function createBackupRepository({ database, getTimestamp }: RepositoryContext): BackupRepository {
+  return {
+    countRows: () => database.runExclusive(selectRowCounts),
+
+    getSnapshot: (onProgress) => database.runExclusive((driver) => selectSnapshot(driver, onProgress)),
+
+    recordExport: () =>
+      database.runTransaction((driver) =>
+        driver.runStatement('UPDATE settings SET lastExportedAt = ?, firstUnexportedChangeAt = NULL', [
+          getTimestamp(),
+        ]),
+      ),
+
+    replaceAllData: (snapshot, onProgress) =>
+      database.runTransaction(async (driver) => {
+        const rowCount = sumValues(TABLE_NAMES, (table) => snapshot[table].length);
+        await deleteAllRows(driver);
+        await upsertNotebookData(driver, snapshot, createProgressCounter(rowCount, onProgress));
+        await savePreferences(driver, snapshot.settings);
+        await driver.runStatement('UPDATE settings SET firstUnexportedChangeAt = NULL');
+      }),
+
+    eraseAllData: (onProgress) =>
+      database.runTransaction(async (driver) => {
+        await deleteAllRows(driver, onProgress);
+        await driver.runStatement(RESET_SETTINGS_SQL);
+      }),
+
+    // VACUUM cannot run inside a transaction.
+    compactDatabase: () =>
+      database.runExclusive((driver) => driver.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+  };
+}
+
+function selectRowCounts(driver: SqlDriver): Promise<RowCounts> {
+  return selectSingleRow(driver, ROW_COUNTS_SQL);
+}
+
+async function selectSnapshot(driver: SqlDriver, onProgress?: ProgressListener): Promise<NotebookSnapshot> {
+  const rowCounts = await selectRowCounts(driver);
+  const countSelectedRows = createProgressCounter(
+    sumValues(TABLE_NAMES, (table) => rowCounts[table]),
+    onProgress,
+  );
+
+  async function selectTable<Table extends TableName>(table: Table): Promise<EntityByTable[Table][]> {
+    const pageClauses = `WHERE rowid > IFNULL((SELECT rowid FROM ${table} WHERE id = ?), 0)
+      ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`;
+    const entities: EntityByTable[Table][] = [];
+    for (let offset = 0; offset < rowCounts[table]; offset += PAGE_ROW_COUNT) {
+      const page = await selectEntities(driver, table, pageClauses, [entities.at(-1)?.id ?? null]);
+      entities.push(...page);
+      countSelectedRows(page.length);
+    }
+    return entities;
+  }
+
+  const { currency, dueSoonDays, theme } = await selectSettings(driver);
+  return {
+    settings: { currency, dueSoonDays, theme },
+    buildings: await selectTable('buildings'),
+    units: await selectTable('units'),
+    tenancies: await selectTable('tenancies'),
+    rentChanges: await selectTable('rentChanges'),
+    equipment: await selectTable('equipment'),
+    events: await selectTable('events'),
+    scenarios: await selectTable('scenarios'),
+  };
+}
+
+/** Child tables are emptied first, so no delete cascades. */
+async function deleteAllRows(driver: SqlDriver, onProgress?: ProgressListener): Promise<void> {
+  const countEmptiedTables = createProgressCounter(TABLE_NAMES.length, onProgress);
+  for (const table of [...TABLE_NAMES].reverse()) {
+    await driver.runStatement(`DELETE FROM ${table}`);
+    countEmptiedTables(1);
+  }
 }

@@ -18,17 +18,21 @@ export function createSettingsRepository({ database }: RepositoryContext): Setti
     updatePreferences: (changes) =>
       database.runTransaction(async (driver) => {
         const stored = await selectSettings(driver);
-        const { currency, dueSoonDays, theme } = parseInput(preferencesSchema, { ...stored, ...changes });
-        await driver.runStatement('UPDATE settings SET currency = ?, dueSoonDays = ?, theme = ?', [
-          currency,
-          dueSoonDays,
-          theme,
-        ]);
+        await savePreferences(driver, { ...stored, ...changes });
       }),
   };
 }
 
-function selectSettings(driver: SqlDriver): Promise<Settings> {
+export function savePreferences(driver: SqlDriver, preferences: Preferences): Promise<void> {
+  const { currency, dueSoonDays, theme } = parseInput(preferencesSchema, preferences);
+  return driver.runStatement('UPDATE settings SET currency = ?, dueSoonDays = ?, theme = ?', [
+    currency,
+    dueSoonDays,
+    theme,
+  ]);
+}
+
+export function selectSettings(driver: SqlDriver): Promise<Settings> {
   return selectSingleRow(
     driver,
     'SELECT currency, dueSoonDays, theme, lastExportedAt, firstUnexportedChangeAt FROM settings',

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { SqlDriver } from '@/lib/database/sql-driver';
 import type { IsoDate } from '@/types/common';
+import type { ThemeMode } from '@/types/settings';
 
 export type OutputFile = {
   name: string;
@@ -42,6 +43,8 @@ export type AppServices = {
   files: FileService;
   DatePicker: ComponentType<DatePickerProps>;
   triggerHapticFeedback(): void;
+  /** Themes the host's own pickers, keyboard and share sheet. Absent if the host cannot theme them. */
+  setNativeThemeMode?(themeMode: ThemeMode): void;
   getCurrentTime(): Date;
   createId(): string;
 };

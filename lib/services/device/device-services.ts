@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from '../app-services';
 import { DeviceDatePicker } from './DeviceDatePicker';
@@ -14,6 +15,8 @@ export const deviceServices: AppServices = {
     // Rejects on a device without a vibrator, which must not affect the completed write.
     impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
   },
+  setNativeThemeMode: (themeMode) =>
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   getCurrentTime: () => new Date(),
   createId: randomUUID,
 };

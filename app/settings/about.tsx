@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { AboutMunafudaScreen } from '@/components/settings/AboutMunafudaScreen';
+
+export default function AboutRoute(): ReactElement {
+  return <AboutMunafudaScreen />;
+}
