@@ -24,6 +24,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    contextOptions: { reducedMotion: 'reduce' },
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium() },

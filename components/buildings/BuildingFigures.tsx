@@ -7,6 +7,7 @@ import { LeadFigure } from '@/components/ui/LeadFigure';
 import { MetricGrid } from '@/components/ui/MetricGrid';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { calculateGrossYield } from '@/lib/domain/gross-yield';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { formatCount, formatPercent, formatYield } from '@/lib/utils/format-number';
@@ -14,6 +15,7 @@ import type { BuildingOverview } from '@/types/occupancy';
 
 export function BuildingFigures({ overview }: { overview: BuildingOverview }): ReactElement {
   const formatMoney = useMoneyFormatter();
+  const isStacked = useIsLayoutStacked();
   const { building, occupancy, annualRentFull } = overview;
   const { unitCount, occupiedUnitCount, occupancyRatePct, rentRoll } = occupancy;
   return (
@@ -24,7 +26,7 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
         value={formatPercent(occupancyRatePct)}
         caption={`${occupiedUnitCount} of ${formatCount(unitCount, 'unit')} occupied`}
         accessory={
-          <View style={styles.link}>
+          <View style={!isStacked && styles.link}>
             <TextButton
               label="Trends"
               icon="chart-line"

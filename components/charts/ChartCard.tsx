@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { FigureLabel } from '@/components/ui/FigureLabel';
+import { FigureValue } from '@/components/ui/FigureValue';
 import type { Metric } from '@/components/ui/MetricGrid';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { SPACING } from '@/lib/theme/tokens';
@@ -27,14 +28,15 @@ export function ChartCard({
               {caption}
             </AppText>
           </View>
-          <AppText variant="figure" tone={tone}>
-            {value}
-          </AppText>
+          <FigureValue value={value} tone={tone} />
         </View>
-        {children}
+        <View style={styles.chart}>{children}</View>
       </View>
     </DividedCard>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.card, paddingTop: SPACING.card } });
+const styles = StyleSheet.create({
+  chart: { alignItems: 'flex-end' },
+  header: { paddingHorizontal: SPACING.card, paddingTop: SPACING.card },
+});

@@ -7,8 +7,9 @@ import { useTextScale } from '@/components/ui/TextScaleProvider';
 import { useTheme } from '@/lib/theme/theme-context';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '@/lib/theme/tokens';
 
-const PLOT_HEIGHT = 110;
-const LABEL_HEIGHT = 60;
+const CHART_HEIGHT = 170;
+// chart-kit draws the x labels at a fixed offset, so larger labels overlap the lowest y label.
+const MAX_LABEL_SCALE = 1.25;
 // The screen padding, the card border and a margin that keeps the chart inside the card's corners.
 const HORIZONTAL_INSET = SPACING.screen + 4;
 
@@ -17,7 +18,7 @@ export type ChartPoint = { label: string; value: number; comparisonValue?: numbe
 /** Returns the size and theme of a chart that spans a card. SVG text ignores the system text size. */
 export function useChartLayout(): { width: number; height: number; theme: CartesianChartTheme } {
   const { border, text, tones } = useTheme();
-  const textScale = useTextScale();
+  const textScale = Math.min(useTextScale(), MAX_LABEL_SCALE);
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - insets.left - insets.right - 2 * HORIZONTAL_INSET;
   const theme = useMemo(
@@ -35,7 +36,7 @@ export function useChartLayout(): { width: number; height: number; theme: Cartes
     }),
     [border, text, tones, textScale],
   );
-  return { width, height: PLOT_HEIGHT + LABEL_HEIGHT * textScale * textScale, theme };
+  return { width, height: CHART_HEIGHT * textScale, theme };
 }
 
 const AUTOMATIC_DOMAIN = { includeZero: true, nice: true };

@@ -24,7 +24,7 @@ export function CounterpartField({ form }: { form: EntityForm<EventInput> }): Re
         form={form}
         name="counterpart"
         label="Counterpart"
-        placeholder="Contractor, management company…"
+        placeholder="Contractor or agent"
         autoCapitalize="words"
       />
       <View style={layoutStyles.wrapRow}>

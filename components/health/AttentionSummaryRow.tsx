@@ -18,16 +18,23 @@ export function AttentionSummaryRow({ attention }: { attention: AttentionSummary
         icon="alert"
         tone="warning"
         title={formatCount(totalCount, 'thing needs attention', 'things need attention')}
-        subtitle={joinDetails(
-          overdueCount > 0 && `${overdueCount} overdue`,
-          dueSoonCount > 0 && `${dueSoonCount} due soon`,
-          unknownCount > 0 && `${unknownCount} unknown`,
-          openEventCount > 0 && formatCount(openEventCount, 'open record'),
-          moveCount > 0 && formatCount(moveCount, 'coming move'),
+        subtitle={bindNumbersToWords(
+          joinDetails(
+            overdueCount > 0 && `${overdueCount} overdue`,
+            dueSoonCount > 0 && `${dueSoonCount} due soon`,
+            unknownCount > 0 && `${unknownCount} unknown`,
+            openEventCount > 0 && formatCount(openEventCount, 'open record'),
+            moveCount > 0 && formatCount(moveCount, 'coming move'),
+          ),
         )}
         endIcon="chevron-right"
         onPress={() => router.navigate('/buildings/attention')}
       />
     </AttentionCard>
   );
+}
+
+/** Prevents a line break between each count and the word after it. */
+function bindNumbersToWords(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
 }

@@ -81,12 +81,16 @@ function Comparison({
           metrics={[
             {
               label: 'This one pays',
-              value: describeDifference('annualDebtService', first.result, second.result, formatMoney),
+              value: describeDifference(
+                first.result.annualDebtService,
+                second.result.annualDebtService,
+                formatMoney,
+              ),
               caption: 'on the loan each year',
             },
             {
               label: 'Over the whole term',
-              value: describeDifference('totalInterest', first.result, second.result, formatMoney),
+              value: describeDifference(first.result.totalInterest, second.result.totalInterest, formatMoney),
               caption: 'in interest',
             },
           ]}

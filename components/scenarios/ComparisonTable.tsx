@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { FigureLabel } from '@/components/ui/FigureLabel';
-import { calculateDifference } from '@/lib/domain/decimal';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import type { ScenarioResult } from '@/lib/domain/scenario';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
-import { formatRatio, formatSigned, formatYield } from '@/lib/utils/format-number';
+import { formatRatio, formatYield } from '@/lib/utils/format-number';
 import type { FigureTermId } from '@/types/glossary';
+
+import { describeDifference } from './scenario-text';
 
 type FigureUnit = 'money' | 'percent' | 'ratio';
 
@@ -27,7 +29,7 @@ const FIGURES: { name: keyof ScenarioResult; label: string; termId: FigureTermId
 
 export type ComparedScenario = { name: string; loanText: string; result: ScenarioResult };
 
-/** Each difference is `first` minus `second`. */
+/** Each difference describes `first` relative to `second`. */
 export function ComparisonTable({
   first,
   second,
@@ -36,11 +38,12 @@ export function ComparisonTable({
   second: ComparedScenario;
 }): ReactElement {
   const formatters = { money: useMoneyFormatter(), percent: formatYield, ratio: formatRatio };
+  const isStacked = useIsLayoutStacked();
   return (
     <DividedCard>
-      <View style={[layoutStyles.cardSection, styles.header]}>
+      <View style={[layoutStyles.cardSection, !isStacked && styles.header]}>
         {[first, second].map(({ name, loanText }, index) => (
-          <View key={index} style={layoutStyles.fill}>
+          <View key={index} style={!isStacked && layoutStyles.fill}>
             <AppText
               isBold
               tone={index === 0 ? 'primary' : 'accent'}
@@ -56,21 +59,26 @@ export function ComparisonTable({
       </View>
       {FIGURES.map(({ name, label, termId, unit }) => {
         const formatValue = formatters[unit];
-        const difference = calculateDifference(first.result[name], second.result[name]);
+        const firstValue = first.result[name];
+        const secondValue = second.result[name];
         return (
           <View key={name} role="group" aria-label={label} style={styles.row}>
-            <View style={[layoutStyles.spreadRow, styles.labelRow]}>
-              <FigureLabel label={label} termId={termId} />
-              <AppText variant="secondary" tone="neutral" isTabular>
-                {difference === 0 ? 'Same' : formatSigned(difference, formatValue)}
-              </AppText>
-            </View>
-            <View style={layoutStyles.spreadRow}>
-              <AppText isBold isTabular tone="primary">
-                {formatValue(first.result[name])}
-              </AppText>
-              <AppText isBold isTabular tone="accent" style={styles.secondColumn}>
-                {formatValue(second.result[name])}
+            <FigureLabel label={label} termId={termId} />
+            <View style={[layoutStyles.spreadRow, styles.values]}>
+              <View style={layoutStyles.shrink}>
+                <AppText isBold tone="primary">
+                  {formatValue(firstValue)}
+                </AppText>
+                <AppText variant="caption" tone="neutral">
+                  {describeDifference(
+                    firstValue,
+                    secondValue,
+                    unit === 'percent' ? formatPoints : formatValue,
+                  )}
+                </AppText>
+              </View>
+              <AppText isBold tone="accent" style={styles.secondColumn}>
+                {formatValue(secondValue)}
               </AppText>
             </View>
           </View>
@@ -80,9 +88,13 @@ export function ComparisonTable({
   );
 }
 
+function formatPoints(difference: number): string {
+  return `${formatRatio(difference)} points`;
+}
+
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: 16 },
   row: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
-  labelRow: { zIndex: 1 },
+  values: { alignItems: 'flex-start' },
   secondColumn: { marginLeft: 'auto', textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlossaryHelpButton } from '@/components/glossary/GlossaryHelpButton';
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { LeadFigure } from '@/components/ui/LeadFigure';
 import { MetricGrid } from '@/components/ui/MetricGrid';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -73,9 +74,7 @@ export function FooterCashFlow({ form }: ScenarioFormProps): ReactElement {
       <AppText variant="caption" tone="neutral">
         Annual cash flow
       </AppText>
-      <AppText variant="figure" tone={getAmountTone(cashFlow)}>
-        {formatMoney(cashFlow)}
-      </AppText>
+      <FigureValue value={formatMoney(cashFlow)} tone={getAmountTone(cashFlow)} />
     </View>
   );
 }

@@ -9,13 +9,14 @@ import { TableHeader, TableRow } from '@/components/ui/TableRow';
 import { calculateScenario, type ScenarioFigures } from '@/lib/domain/scenario';
 import { calculateBreakEvenVacancy, raiseInterestRate, raiseVacancyRate } from '@/lib/domain/scenario-stress';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
-import { formatPercent, formatRatio } from '@/lib/utils/format-number';
+import { formatCount, formatPercent, formatRatio } from '@/lib/utils/format-number';
 
 import { getAmountTone } from './amount-tone';
 import type { ScenarioViewProps } from './ScenarioStack';
 
 export function StressTestScreen({ draft: { input } }: ScenarioViewProps): ReactElement {
   const breakEvenPct = calculateBreakEvenVacancy(input);
+  const highVacancyFigures = raiseVacancyRate(input, 10);
   return (
     <Screen title="What if" subtitle={input.name}>
       <DividedCard>
@@ -36,20 +37,21 @@ export function StressTestScreen({ draft: { input } }: ScenarioViewProps): React
         <DividedCard>
           <TableHeader columns={['Case', 'DSCR', 'Annual cash flow']} />
           <StressCaseRow label="As entered" figures={input} />
+          {[1, 2].map((points) => {
+            const figures = raiseInterestRate(input, points);
+            return (
+              <StressCaseRow
+                key={points}
+                label={`Interest ${formatPercent(figures.interestPct)}`}
+                note={`${formatCount(points, 'point')} higher`}
+                figures={figures}
+              />
+            );
+          })}
           <StressCaseRow
-            label="Interest +1 point"
-            figures={raiseInterestRate(input, 1)}
-            changedRate="interestPct"
-          />
-          <StressCaseRow
-            label="Interest +2 points"
-            figures={raiseInterestRate(input, 2)}
-            changedRate="interestPct"
-          />
-          <StressCaseRow
-            label="Vacancy +10 points"
-            figures={raiseVacancyRate(input, 10)}
-            changedRate="vacancyRatePct"
+            label={`Vacancy ${formatPercent(highVacancyFigures.vacancyRatePct)}`}
+            note="10 points higher"
+            figures={highVacancyFigures}
           />
         </DividedCard>
       </Section>
@@ -60,17 +62,17 @@ export function StressTestScreen({ draft: { input } }: ScenarioViewProps): React
 type StressCaseRowProps = {
   label: string;
   figures: ScenarioFigures;
-  changedRate?: 'interestPct' | 'vacancyRatePct';
+  note?: string;
 };
 
-function StressCaseRow({ label, figures, changedRate }: StressCaseRowProps): ReactElement {
+function StressCaseRow({ label, figures, note }: StressCaseRowProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { cashFlow, dscr } = calculateScenario(figures);
   const tone = getAmountTone(cashFlow);
   return (
     <TableRow
       label={label}
-      note={changedRate && `At ${formatPercent(figures[changedRate])}`}
+      note={note}
       cells={[
         { column: 'DSCR', value: formatRatio(dscr), tone },
         { column: 'Cash flow', value: formatMoney(cashFlow), tone },

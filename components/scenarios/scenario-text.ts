@@ -1,5 +1,5 @@
 import { calculateDifference } from '@/lib/domain/decimal';
-import type { ScenarioFigures, ScenarioResult } from '@/lib/domain/scenario';
+import type { ScenarioFigures } from '@/lib/domain/scenario';
 import type { MoneyFormatter } from '@/lib/hooks/use-settings';
 import { formatCount, formatPercent } from '@/lib/utils/format-number';
 
@@ -13,12 +13,12 @@ export function describeLoan(
 
 /** Returns "¥1,073,595 less" or "¥2,099,014 more" for `first` relative to `second`. */
 export function describeDifference(
-  figure: keyof ScenarioResult,
-  first: ScenarioResult,
-  second: ScenarioResult,
-  formatMoney: MoneyFormatter,
+  first: number | null,
+  second: number | null,
+  formatValue: (value: number) => string,
 ): string {
-  const difference = calculateDifference(first[figure], second[figure]);
-  if (!difference) return 'The same';
-  return `${formatMoney(Math.abs(difference))} ${difference < 0 ? 'less' : 'more'}`;
+  const difference = calculateDifference(first, second);
+  if (difference === null) return 'Not comparable';
+  if (difference === 0) return 'The same';
+  return `${formatValue(Math.abs(difference))} ${difference < 0 ? 'less' : 'more'}`;
 }

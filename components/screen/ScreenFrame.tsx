@@ -10,6 +10,8 @@ import { layoutStyles } from '@/lib/theme/layout-styles';
 import { createThemedStyles } from '@/lib/theme/theme-context';
 import { SPACING } from '@/lib/theme/tokens';
 
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 export type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
@@ -74,7 +76,7 @@ function useIsTitleFixed(isTabRoot = false): boolean {
 function TitleBlock({ title, subtitle }: ScreenHeaderProps): ReactElement {
   return (
     <View>
-      <AppText variant="title" role="heading">
+      <AppText variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figure' : 'title'} role="heading">
         {title}
       </AppText>
       {Boolean(subtitle) && (

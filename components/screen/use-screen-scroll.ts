@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TAB_BAR_CLEARANCE } from '@/lib/theme/tokens';
 
-const TITLE_HIDDEN_OFFSET = 36;
+const TITLE_HIDDEN_OFFSET = 24;
 
 type ScreenScrollProps = Pick<
   ScrollViewProps,

@@ -5,8 +5,8 @@ import { layoutStyles } from '@/lib/theme/layout-styles';
 
 import { AppText } from './AppText';
 import { FigureLabel } from './FigureLabel';
+import { FigureValue } from './FigureValue';
 import type { Metric } from './MetricGrid';
-import { useIsLayoutStacked } from './TextScaleProvider';
 
 type LeadFigureProps = Metric & {
   /** A badge or link opposite the label. */
@@ -25,16 +25,13 @@ export function LeadFigure({
   accessory,
   children,
 }: LeadFigureProps): ReactElement {
-  const isStacked = useIsLayoutStacked();
   return (
     <View role="group" aria-label={label} style={layoutStyles.cardSection}>
       <View style={[layoutStyles.spreadRow, styles.labelRow]}>
         <FigureLabel label={label} termId={termId} />
         {accessory}
       </View>
-      <AppText variant={isStacked ? 'figure' : 'lead'} tone={tone}>
-        {value}
-      </AppText>
+      <FigureValue value={value} tone={tone} variant="lead" />
       {children}
       {caption !== undefined && (
         <AppText variant="caption" tone="neutral">

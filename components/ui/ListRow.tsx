@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/colors';
+import { layoutStyles } from '@/lib/theme/layout-styles';
 import { SPACING } from '@/lib/theme/tokens';
 import type { IconName } from '@/types/presentation';
 
@@ -16,9 +17,9 @@ type RowContentProps = {
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** A value or badge at the end of the row. It moves under the text when the layout is stacked. */
+  /** A value or badge at the end of the row. It moves under the text if both do not fit. */
   trailing?: ReactNode;
-  /** An icon at the end of the row in every layout. */
+  /** An icon at the end of the row. It is omitted when large text needs the width. */
   endIcon?: IconName;
   /** Additional content under the subtitle. */
   children?: ReactNode;
@@ -50,20 +51,21 @@ export function RowContent({
 }: RowContentProps): ReactElement {
   const isStacked = useIsLayoutStacked();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {icon && <IconChip icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText isBold>{title}</AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" tone="neutral">
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-        {trailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
+      <View style={styles.body}>
+        <View style={[styles.text, isStacked && styles.stackedText]}>
+          <AppText isBold>{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" tone="neutral">
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {trailing && <View style={isStacked ? layoutStyles.wrapRow : styles.trailing}>{trailing}</View>}
       </View>
-      {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
-      {endIcon && <AppIcon name={endIcon} tone="neutral" />}
+      {endIcon && !isStacked && <AppIcon name={endIcon} tone="neutral" />}
     </View>
   );
 }
@@ -76,7 +78,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
   },
-  text: { flex: 1, gap: 1 },
+  stackedRow: { alignItems: 'flex-start' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.inline,
+    rowGap: 4,
+  },
+  // `trailing` wraps under the text if it would leave the text less than flexBasis.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 1 },
+  stackedText: { flexBasis: '100%' },
   trailing: { alignItems: 'flex-end', gap: 2 },
-  stackedTrailing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 4 },
 });

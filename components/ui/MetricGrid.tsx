@@ -8,12 +8,13 @@ import type { FigureTermId } from '@/types/glossary';
 
 import { AppText } from './AppText';
 import { FigureLabel } from './FigureLabel';
+import { FigureValue } from './FigureValue';
 
 export type Metric = { label: string; value: string; caption?: string; tone?: Tone; termId?: FigureTermId };
 
 type MetricGridProps = {
   metrics: readonly Metric[];
-  /** Fits up to four cells on a line instead of two. */
+  /** Fits up to three cells on a line instead of two. */
   isCompact?: boolean;
 };
 
@@ -31,9 +32,7 @@ export function MetricGrid({ metrics, isCompact }: MetricGridProps): ReactElemen
             style={[styles.cell, isCompact && styles.compactCell]}
           >
             <FigureLabel label={label} termId={termId} />
-            <AppText variant="figure" tone={tone}>
-              {value}
-            </AppText>
+            <FigureValue value={value} tone={tone} />
             {caption !== undefined && (
               <AppText variant="caption" tone="neutral">
                 {caption}
@@ -55,11 +54,12 @@ const useStyles = createThemedStyles((theme) => ({
     minWidth: '50%',
     maxWidth: '100%',
     gap: 1,
-    paddingHorizontal: SPACING.card,
+    paddingLeft: SPACING.card,
+    paddingRight: 2,
     paddingVertical: SPACING.gap,
     borderColor: theme.border,
     borderTopWidth: 1,
     borderLeftWidth: 1,
   },
-  compactCell: { minWidth: '22%' },
+  compactCell: { minWidth: '28%' },
 }));

@@ -64,6 +64,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'baseline',
+    paddingVertical: 6,
     columnGap: SPACING.inline,
   },
   addButton: {

@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   labelColumn: { flexGrow: 1, flexBasis: 72 },
-  middleColumn: { minWidth: '27%', textAlign: 'right' },
-  lastColumn: { minWidth: '35%', textAlign: 'right' },
+  middleColumn: { minWidth: '18%', textAlign: 'right' },
+  lastColumn: { minWidth: '35%', paddingLeft: 6, textAlign: 'right' },
 });
 
 const COLUMN_STYLES = [styles.labelColumn, styles.middleColumn, styles.lastColumn];

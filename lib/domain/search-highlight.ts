@@ -19,12 +19,19 @@ export function extractSearchExcerpt(text: string, searchTerms: readonly string[
 
   const clusters = markClusters(text.replace(/\s+/g, ' '), searchTerms);
   const matchIndex = clusters.findIndex(({ isMatch }) => isMatch);
-  const startIndex = Math.max(matchIndex - EXCERPT_LEADING_LENGTH, 0);
-  const endIndex = matchIndex + EXCERPT_TRAILING_LENGTH;
+  let startIndex = Math.max(matchIndex - EXCERPT_LEADING_LENGTH, 0);
+  let endIndex = matchIndex + EXCERPT_TRAILING_LENGTH;
+  while (startIndex < matchIndex && isInsideWord(clusters, startIndex)) startIndex += 1;
+  while (!clusters[endIndex - 1]?.isMatch && isInsideWord(clusters, endIndex)) endIndex -= 1;
   const excerpt = clusters.slice(startIndex, endIndex);
   if (startIndex > 0) excerpt.unshift({ text: '…', isMatch: false });
   if (endIndex < clusters.length) excerpt.push({ text: '…', isMatch: false });
   return mergeSegments(excerpt);
+}
+
+/** Returns whether a cut before `index` would split a Latin word or a number. */
+function isInsideWord(clusters: readonly TextSegment[], index: number): boolean {
+  return [clusters[index - 1], clusters[index]].every((cluster) => /\w/.test(cluster?.text ?? ''));
 }
 
 /** Normalization changes lengths, so each cluster is normalized separately to map offsets back to `text`. */

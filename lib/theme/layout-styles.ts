@@ -12,7 +12,13 @@ export const layoutStyles = StyleSheet.create({
   /** A padded region inside an unpadded card. */
   cardSection: { padding: SPACING.card, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.inline },
-  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.inline },
+  wrapRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.inline,
+    maxWidth: '100%',
+  },
   /** Two children at opposite ends, which stack when their text is too wide for one line. */
   spreadRow: {
     flexDirection: 'row',

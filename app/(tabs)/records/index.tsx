@@ -3,5 +3,5 @@ import type { ReactElement } from 'react';
 import { EventListScreen } from '@/components/events/EventListScreen';
 
 export default function EventListRoute(): ReactElement {
-  return <EventListScreen scope={{}} subtitle="What happened, newest first" isTabRoot />;
+  return <EventListScreen scope={{}} subtitle="Newest first" isTabRoot />;
 }
