@@ -1,4 +1,4 @@
-import { buildBuilding, buildEvent, buildTenancy, buildUnit } from './builders';
+import { buildBuilding, buildEquipment, buildEvent, buildTenancy, buildUnit } from './builders';
 
 /** Maple Court with the vacant units 101 and 102. */
 export const VACANT_NOTEBOOK = {
@@ -23,3 +23,10 @@ export const OCCUPIED_NOTEBOOK = {
 };
 
 export const SECOND_BUILDING = buildBuilding({ id: 'building-2', name: 'Sakura Heights' });
+
+/** Has a 12-month cycle and was last inspected 14 months before 2027-01-08. */
+export const OVERDUE_PUMP = buildEquipment({
+  inspectionCycleMonths: 12,
+  manualInspectedDate: '2025-11-08',
+  lastInspectedDate: '2025-11-08',
+});

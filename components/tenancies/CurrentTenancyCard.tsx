@@ -98,6 +98,5 @@ function VacancyRow({ detail }: { detail: UnitDetail }): ReactElement {
 }
 
 function describeElapsedTime(startDate: IsoDate, today: IsoDate): string {
-  const monthCount = countMonthsBetween(startDate, today);
-  return joinDetails(`Since ${formatDate(startDate)}`, monthCount > 0 && formatDuration(monthCount));
+  return joinDetails(`Since ${formatDate(startDate)}`, formatDuration(countMonthsBetween(startDate, today)));
 }

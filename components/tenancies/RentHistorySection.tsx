@@ -6,8 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { useCollapsedItems } from '@/components/ui/use-collapsed-items';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
-import { calculatePercentage } from '@/lib/domain/decimal';
-import { getInitialRent } from '@/lib/domain/rent';
+import { calculateRentChangePct, getInitialRent } from '@/lib/domain/rent';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { useToday } from '@/lib/hooks/use-today';
 import { formatDate } from '@/lib/utils/format-date';
@@ -42,7 +41,7 @@ function RentChangeRow({ change }: { change: RentChange }): ReactElement {
       tone={tone}
       title={`${formatMoney(oldRent)} → ${formatMoney(newRent)}`}
       subtitle={joinDetails(formatDate(effectiveDate), effectiveDate > today && 'Scheduled')}
-      value={formatSigned(calculatePercentage(newRent - oldRent, oldRent), formatPercent)}
+      value={formatSigned(calculateRentChangePct(change), formatPercent)}
       onPress={() => router.navigate(`/forms/rent-change/${id}`)}
     />
   );

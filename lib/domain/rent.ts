@@ -2,6 +2,8 @@ import { compareStrings } from '@/lib/utils/collections';
 import type { IsoDate } from '@/types/common';
 import type { RentChange, Tenancy, TenancyHistory } from '@/types/tenancy';
 
+import { calculatePercentage } from './decimal';
+
 type TenancyRent = Pick<Tenancy, 'id' | 'rent'>;
 
 /**
@@ -36,6 +38,14 @@ export function rebuildRentSequence(
       oldRent: sortedChanges[index - 1]?.newRent ?? initialRent,
     })),
   };
+}
+
+/** Returns the change as a percentage of `oldRent`, or null if `oldRent` is 0. */
+export function calculateRentChangePct({
+  oldRent,
+  newRent,
+}: Pick<RentChange, 'oldRent' | 'newRent'>): number | null {
+  return calculatePercentage(newRent - oldRent, oldRent);
 }
 
 export function sortRentChanges<Change extends Pick<RentChange, 'effectiveDate'>>(

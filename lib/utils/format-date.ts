@@ -17,9 +17,8 @@ export function formatDate(date: IsoDate, style: keyof typeof DATE_PATTERNS = 'f
   return format(toLocalDate(date), DATE_PATTERNS[style]);
 }
 
-/** Formats a number of whole months as "2 yr 9 mo". */
+/** Formats a number of whole months as "2 yr 9 mo", or as an empty string if it is 0. */
 export function formatDuration(monthCount: number): string {
-  if (monthCount < 1) return 'under a month';
   const yearCount = Math.floor(monthCount / 12);
   const parts = [yearCount > 0 && `${yearCount} yr`, monthCount % 12 > 0 && `${monthCount % 12} mo`];
   return parts.filter(Boolean).join(' ');
