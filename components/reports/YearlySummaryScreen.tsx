@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { SelectChip } from '@/components/ui/SelectChip';
+import { TextButton } from '@/components/ui/TextButton';
+import { buildYearlySummaryTable } from '@/lib/csv/yearly-summary-table';
+import { useShareCsv } from '@/lib/hooks/use-csv-sharing';
 import { useYearlySummary } from '@/lib/hooks/use-reports';
 import { useToday } from '@/lib/hooks/use-today';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { addMonthsToDate, getYear } from '@/lib/utils/dates';
 import { buildEntityOptions } from '@/lib/utils/select-options';
+import type { YearlySummary } from '@/types/report';
 
 import { CategorySpendingSection, MonthlySpendingSection } from './SpendingSections';
 import { SummaryFigures } from './SummaryFigures';
@@ -29,7 +33,11 @@ export function YearlySummaryScreen({
   return (
     <QueryBoundary query={useYearlySummary(year, buildingId)} title="Yearly summary" subject="the summary">
       {(summary) => (
-        <Screen title="Yearly summary" subtitle="Each figure beside the year before">
+        <Screen
+          title="Yearly summary"
+          subtitle="Each figure beside the year before"
+          actions={<ShareSummaryButton summary={summary} />}
+        >
           <View style={layoutStyles.wrapRow}>
             <SelectChip
               label="Building"
@@ -49,5 +57,21 @@ export function YearlySummaryScreen({
         </Screen>
       )}
     </QueryBoundary>
+  );
+}
+
+function ShareSummaryButton({ summary }: { summary: YearlySummary }): ReactElement {
+  const shareCsv = useShareCsv();
+  const fileNameParts = [
+    'summary',
+    summary.selectedBuilding?.name ?? 'all buildings',
+    String(summary.current.year),
+  ];
+  return (
+    <TextButton
+      label="Share as CSV"
+      icon="export-variant"
+      onPress={() => shareCsv(fileNameParts, () => buildYearlySummaryTable(summary))}
+    />
   );
 }

@@ -27,5 +27,5 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
+  button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 4, paddingHorizontal: 6 },
 });

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../builders';
-import { OCCUPIED_NOTEBOOK, VACANT_NOTEBOOK } from '../notebooks';
+import { OCCUPIED_NOTEBOOK, OVERDUE_PUMP, VACANT_NOTEBOOK } from '../notebooks';
 import { renderApp } from '../render-app';
 import {
   fillFields,
@@ -17,6 +17,9 @@ import {
 test('1: a fresh install has no buildings and a populated glossary', async () => {
   await renderApp();
   expect(screen.getByText('Add your first building')).toBeVisible();
+
+  await openTab('Glossary');
+  expect(getControl(/^Acquisition costs/)).toBeVisible();
 });
 
 test('2: a new building with two units is listed at 0% occupancy', async () => {
@@ -65,6 +68,46 @@ test('5: a rent change updates the rent roll and the timeline', async () => {
   expect(screen.getByText('Rent change to 62,000')).toBeVisible();
 });
 
+test('6: an item past its inspection date is overdue, and so is its building', async () => {
+  await renderApp(VACANT_NOTEBOOK);
+
+  await pressButtons(/^Maple Court/, 'Add equipment');
+  await submitForm({ Name: 'Water pump', 'Inspection cycle': '12', 'Last inspected': '2025-11-08' });
+
+  await pressButtons(/^Health check/);
+  expect(getControl(/^Water pump · Overdue/)).toHaveTextContent(/Inspection 2 months overdue/);
+  await pressButtons('Back', 'Back');
+  expect(screen.getByText('Overdue')).toHaveStyle({ color: '#B91C1C' });
+});
+
+test('7: a done inspection dated today makes an overdue item ok', async () => {
+  await renderApp({ ...VACANT_NOTEBOOK, equipment: [OVERDUE_PUMP] });
+
+  await pressButtons(/^Maple Court/, /^Health check/, /^Water pump/, 'Save');
+
+  expect(listControlLabels(/^Water pump/)).toEqual(['Water pump · OK · next inspection 8 Jan 2028']);
+});
+
+test('8: a scenario displays its yield, debt service and cash flow', async () => {
+  await renderApp(VACANT_NOTEBOOK);
+
+  await openTab('Analysis');
+  await pressButtons('Add scenario');
+  await fillFields({
+    Price: '50,000,000',
+    'Annual rent when full': '4,000,000',
+    'Vacancy rate': '5',
+    'Annual operating expenses': '600,000',
+    'Loan amount': '40,000,000',
+    Interest: '0',
+    Term: '20',
+  });
+
+  expect(getMetric('Gross yield').getByText('8.00%')).toBeVisible();
+  expect(getMetric('Annual debt service').getByText('¥2,000,000')).toBeVisible();
+  expect(getMetric('Annual cash flow').getByText('¥1,200,000')).toBeVisible();
+});
+
 test('9: a search filters the records until it is cleared', async () => {
   const events = ['Pump seal', 'Roof leak', 'New water pump'].map((title, index) =>
     buildEvent({ id: `event-${index}`, title }),
@@ -99,4 +142,33 @@ describe('with the network offline', () => {
 
     expect(screen.getByText('No records yet')).toBeVisible();
   });
+});
+
+test('11: an export restores the buildings and records after an erase', async () => {
+  const { services } = await renderApp({ ...VACANT_NOTEBOOK, events: [buildEvent()] });
+
+  await pressButtons('Settings', /^Export all data/, /^Erase all data/, /^Erase/);
+  expect(screen.getByText('Add your first building')).toBeVisible();
+
+  const bytes = Buffer.from(services.files.shareFile.mock.calls[0][0].textChunks.join(''));
+  services.files.pickFile.mockResolvedValue({
+    name: 'backup.json',
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+  });
+  await pressButtons('Settings', /^Import from a file/, 'Replace data');
+  expect(getControl(/^Maple Court · 2 units/)).toBeVisible();
+  await openTab('Records');
+  expect(getControl(/^Pump pressure switch/)).toBeVisible();
+});
+
+test('12: a glossary entry displays its formula and worked example', async () => {
+  await renderApp();
+
+  await openTab('Glossary');
+  await fillFields({ 'Search terms': 'gross' });
+  await pressButtons(/^Gross yield/);
+
+  expect(screen.getByText('Gross yield = annual rent when full ÷ price × 100')).toBeVisible();
+  expect(screen.getByText(/¥4,000,000 ÷ ¥50,000,000 × 100 = 8.00%/)).toBeVisible();
 });
