@@ -40,8 +40,8 @@ export class AppDriver {
 
   async pressControl(name: Name, role: Role = 'button'): Promise<void> {
     this.tapCount += 1;
-    const dialog = this.page.getByRole('dialog').last();
-    const scope = (await dialog.count()) > 0 ? dialog : this.page;
+    // The topmost dialog or sheet if one is open, otherwise the page.
+    const scope = this.page.locator('body, [role="dialog"]').last();
     await scope.getByRole(role, { name, exact: true }).first().click();
   }
 

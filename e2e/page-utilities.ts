@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-const IDLE_DURATION_MS = 450;
-
-/** Resolves once the DOM has had no mutation for `IDLE_DURATION_MS`, which exceeds every animation. */
-export function waitUntilIdle(page: Page): Promise<void> {
+/** Resolves once the DOM has had no mutation for `durationMs`. The default exceeds every animation. */
+export function waitUntilIdle(page: Page, durationMs = 300): Promise<void> {
   return page.evaluate(
     (idleDurationMs) =>
       new Promise<void>((resolve) => {
@@ -13,7 +11,7 @@ export function waitUntilIdle(page: Page): Promise<void> {
           timeoutId = setTimeout(resolve, idleDurationMs);
         }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
       }),
-    IDLE_DURATION_MS,
+    durationMs,
   );
 }
 

@@ -22,7 +22,7 @@ export async function advanceTime(durationMs: number) {
 export function getControl(name: Name, role: Role = 'button') {
   const [control] = queryControls(name, role);
   if (control) return control;
-  const labels = queryControls(/./, role).map(({ props }) => props.accessibilityLabel);
+  const labels = listControlLabels(/./, role);
   throw new Error(`no ${role} has label ${name}; labels: ${JSON.stringify(labels)}`);
 }
 
@@ -34,7 +34,7 @@ export function queryControls(name: Name, role: Role = 'button') {
 }
 
 export function listControlLabels(name: Name, role: Role = 'button') {
-  return queryControls(name, role).map(({ props }) => props.accessibilityLabel);
+  return queryControls(name, role).map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
 
 export function getField(label: string) {

@@ -17,6 +17,7 @@ import {
   useEntityForm,
   useFieldValue,
 } from '@/components/form/use-entity-form';
+import { navigateBackPastDetail } from '@/components/screen/navigate-back';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { OWNERSHIP_METADATA, STRUCTURE_METADATA } from '@/lib/constants/building-metadata';
 import { useBuilding, useSaveBuilding } from '@/lib/hooks/use-buildings';
@@ -24,7 +25,7 @@ import { buildEnumOptions } from '@/lib/utils/select-options';
 import { buildingInputSchema } from '@/lib/validations/building';
 import { type Building, type BuildingInput, OWNERSHIP_STATUSES, STRUCTURES } from '@/types/building';
 
-import { returnToBuildingList, useBuildingDeletion } from './use-building-deletion';
+import { useBuildingDeletion } from './use-building-deletion';
 
 const BLANK_BUILDING: FormValues<BuildingInput> = {
   name: null,
@@ -150,6 +151,6 @@ function OwnershipFields({ form }: FormProps): ReactElement {
 }
 
 function DeleteBuildingButton({ building, form }: FormProps & { building: Building }): ReactElement {
-  const deletion = useBuildingDeletion(building, () => form.closeForm(returnToBuildingList));
+  const deletion = useBuildingDeletion(building, () => form.closeForm(navigateBackPastDetail));
   return <DeleteButton accessibilityLabel="Delete building" {...deletion} />;
 }

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
-
 import type { Deletion } from '@/components/ui/use-confirmed-deletion';
 import { useCountBuildingDependents, useDeleteBuilding } from '@/lib/hooks/use-buildings';
 import { formatCount } from '@/lib/utils/format-number';
 import { joinWithAnd } from '@/lib/utils/format-text';
 import type { Building } from '@/types/building';
 
-/** `onDeleted` must navigate to the Buildings list, since every screen above it shows the building. */
 export function useBuildingDeletion(building: Building, onDeleted: () => void): Deletion {
   const countDependents = useCountBuildingDependents();
   const deleteBuilding = useDeleteBuilding();
@@ -30,6 +27,4 @@ export function useBuildingDeletion(building: Building, onDeleted: () => void): 
   };
 }
 
-export function returnToBuildingList(): void {
-  router.dismissTo('/buildings');
-}
+export { navigateBack as returnToBuildingList } from '@/components/screen/navigate-back';

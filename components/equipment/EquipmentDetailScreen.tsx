@@ -32,7 +32,7 @@ export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }):
             <HeaderButton
               icon="pencil-outline"
               accessibilityLabel="Edit equipment"
-              onPress={() => openEquipmentForm(equipmentId)}
+              onPress={() => openEquipmentForm(equipmentId, 'detail')}
             />
           }
         >

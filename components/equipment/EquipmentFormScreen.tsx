@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { FormBoundary } from '@/components/form/FormBoundary';
 import { FormScreen } from '@/components/form/FormScreen';
 import type { FormValues } from '@/components/form/use-entity-form';
+import { navigateBack, navigateBackPastDetail } from '@/components/screen/navigate-back';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useBuilding } from '@/lib/hooks/use-buildings';
 import {
@@ -47,10 +47,15 @@ export function NewEquipmentScreen({ buildingId }: { buildingId: string }): Reac
   );
 }
 
-export function EditEquipmentScreen({ equipmentId }: { equipmentId: string }): ReactElement {
+type EditOrigin = { isOpenedFromDetail: boolean };
+
+export function EditEquipmentScreen({
+  equipmentId,
+  isOpenedFromDetail,
+}: EditOrigin & { equipmentId: string }): ReactElement {
   return (
     <FormBoundary query={useEquipmentDetail(equipmentId)} title="Edit equipment" subject="this equipment">
-      {(equipment) => <EditEquipmentForm equipment={equipment} />}
+      {(equipment) => <EditEquipmentForm equipment={equipment} isOpenedFromDetail={isOpenedFromDetail} />}
     </FormBoundary>
   );
 }
@@ -84,7 +89,10 @@ function NewEquipmentForm({
   );
 }
 
-function EditEquipmentForm({ equipment }: { equipment: EquipmentDetail }): ReactElement {
+function EditEquipmentForm({
+  equipment,
+  isOpenedFromDetail,
+}: EditOrigin & { equipment: EquipmentDetail }): ReactElement {
   const form = useEquipmentForm(equipment);
   const updateEquipment = useUpdateEquipment(equipment.id);
   const deleteEquipment = useDeleteEquipment();
@@ -102,7 +110,7 @@ function EditEquipmentForm({ equipment }: { equipment: EquipmentDetail }): React
 
   async function handleDelete(): Promise<void> {
     await deleteEquipment(equipment.id);
-    form.closeForm(() => router.dismissTo(`/buildings/${equipment.buildingId}`));
+    form.closeForm(isOpenedFromDetail ? navigateBackPastDetail : navigateBack);
   }
 
   return (

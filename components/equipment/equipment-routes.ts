@@ -9,8 +9,8 @@ export function openNewEquipmentForm(buildingId: string): void {
   router.navigate(`/forms/equipment/new?buildingId=${buildingId}`);
 }
 
-export function openEquipmentForm(equipmentId: string): void {
-  router.navigate(`/forms/equipment/${equipmentId}`);
+export function openEquipmentForm(equipmentId: string, origin?: 'detail'): void {
+  router.navigate({ pathname: `/forms/equipment/${equipmentId}`, params: { origin } });
 }
 
 export function openEquipmentDetail(equipmentId: string): void {

@@ -3,7 +3,7 @@ import { type RefObject, useRef, useState } from 'react';
 import { type FieldValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { navigateBack } from '@/components/screen/ScreenFrame';
+import { navigateBack } from '@/components/screen/navigate-back';
 
 import { createFieldRegistry, type FieldRegistry } from './field-registry';
 

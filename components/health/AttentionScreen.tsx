@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { EventRow } from '@/components/events/EventRow';
 import { MarkDoneDialog } from '@/components/events/MarkDoneDialog';
+import { navigateBack } from '@/components/screen/navigate-back';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
-import { navigateBack } from '@/components/screen/ScreenFrame';
 import { buildSectionEntries, SectionListScreen } from '@/components/screen/SectionListScreen';
 import { AppButton } from '@/components/ui/AppButton';
 import { AttentionCard } from '@/components/ui/AttentionCard';

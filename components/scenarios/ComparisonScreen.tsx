@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { navigateBack } from '@/components/screen/navigate-back';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
-import { navigateBack } from '@/components/screen/ScreenFrame';
 import { AppButton } from '@/components/ui/AppButton';
 import { DividedCard } from '@/components/ui/AppCard';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 
 import { AppButton } from '@/components/ui/AppButton';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
+import { useRetryFailedQueries } from '@/lib/hooks/use-repository';
 import { capitalizeText } from '@/lib/utils/format-text';
 
 import { LoadingPlaceholder, type PlaceholderLayout } from './LoadingPlaceholder';
-import { navigateBack } from './ScreenFrame';
+import { navigateBack } from './navigate-back';
 
 export type QueryFallbackProps = {
-  query: { data: unknown; isError: boolean; refetch: () => unknown };
+  query: { data: unknown; isError: boolean };
   /** What was read, as the object of a sentence: "this building" or "your records". */
   subject: string;
   layout?: PlaceholderLayout;
@@ -16,6 +17,7 @@ export type QueryFallbackProps = {
 
 /** The state of a query without usable data: failed, resolved to null, or loading. */
 export function QueryFallback({ query, subject, layout = 'list' }: QueryFallbackProps): ReactElement {
+  const retryFailedQueries = useRetryFailedQueries();
   if (query.isError) {
     return (
       <EmptyMessage
@@ -24,7 +26,7 @@ export function QueryFallback({ query, subject, layout = 'list' }: QueryFallback
         title={`Couldn't load ${subject}`}
         message="Nothing in your notebook has changed."
       >
-        <AppButton label="Try again" onPress={() => query.refetch()} />
+        <AppButton label="Try again" onPress={retryFailedQueries} />
       </EmptyMessage>
     );
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,8 @@ import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { createThemedStyles } from '@/lib/theme/theme-context';
 import { SPACING } from '@/lib/theme/tokens';
+
+import { navigateBack } from './navigate-back';
 
 const MAX_LARGE_TITLE_LENGTH = 36;
 
@@ -61,11 +62,6 @@ export function ScreenFrame({
 /** The first item of a screen's scroll content. It is empty when the top bar displays the title. */
 export function ScrollingTitle({ title, subtitle, isTabRoot }: ScreenHeaderProps): ReactElement | null {
   return useIsTitleFixed(isTabRoot) ? null : <TitleBlock title={title} subtitle={subtitle} />;
-}
-
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/buildings');
 }
 
 // With large text the title does not fit beside the actions.

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormSection } from '@/components/form/FormSection';
 import { TextField } from '@/components/form/TextField';
 import { type EntityForm, type FormValues, useEntityForm } from '@/components/form/use-entity-form';
+import { navigateBackPastDetail } from '@/components/screen/navigate-back';
 import { DashedAddCard } from '@/components/ui/DashedAddCard';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useBuilding } from '@/lib/hooks/use-buildings';
@@ -83,7 +84,7 @@ function EditUnitForm({ detail }: { detail: UnitDetail }): ReactElement {
 
   async function handleDelete(): Promise<void> {
     await deleteUnit(unit.id);
-    form.closeForm(() => router.dismissTo(`/buildings/${unit.buildingId}`));
+    form.closeForm(navigateBackPastDetail);
   }
 
   return (

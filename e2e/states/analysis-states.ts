@@ -1,5 +1,5 @@
 import type { AppDriver } from '../app-driver';
-import { openNewBuilding } from './building-states';
+import { addMapleCourt } from '../setup-steps';
 import { defineStates, LONG_NAME, MAPLE_COURT } from './screen-state';
 
 const REFINANCE = /^Refinance/;
@@ -18,7 +18,7 @@ export const ANALYSIS_STATES = [
   ...defineStates('', {
     'analysis-empty': (app) => openAnalysis(app),
     async 'scenario-compare-empty'(app) {
-      await openNewBuilding(app);
+      await addMapleCourt(app);
       await app.pressButtons('Add scenario', 'Compare');
     },
     glossary: (app) => app.openTab('Glossary'),

@@ -1,11 +1,5 @@
-import type { AppDriver } from '../app-driver';
+import { addMapleCourt } from '../setup-steps';
 import { defineStates, LONG_NAME, MAPLE_COURT } from './screen-state';
-
-export async function openNewBuilding(app: AppDriver) {
-  await app.pressControl('Add building');
-  await app.submitForm({ Name: 'Maple Court' });
-  await app.pressControl(MAPLE_COURT);
-}
 
 export const BUILDING_STATES = [
   ...defineStates('buildings/unknown-id', {
@@ -31,7 +25,7 @@ export const BUILDING_STATES = [
       await app.fillFields({ Name: 'Maple Court' });
       await app.pressControl('Back');
     },
-    'building-detail-new': openNewBuilding,
+    'building-detail-new': addMapleCourt,
   }),
   ...defineStates('?sample=demo', {
     buildings: (app) => app.getControl(MAPLE_COURT).waitFor(),

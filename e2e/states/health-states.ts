@@ -1,5 +1,5 @@
 import type { AppDriver } from '../app-driver';
-import { openNewBuilding } from './building-states';
+import { addMapleCourt } from '../setup-steps';
 import { defineStates, LONG_NAME, MAPLE_COURT } from './screen-state';
 
 const HEALTH_CHECK = /^Health check/;
@@ -9,11 +9,11 @@ const ATTENTION = /need attention/;
 export const HEALTH_STATES = [
   ...defineStates('', {
     async 'health-empty'(app) {
-      await openNewBuilding(app);
+      await addMapleCourt(app);
       await app.pressControl(HEALTH_CHECK);
     },
     async 'trends-no-units'(app) {
-      await openNewBuilding(app);
+      await addMapleCourt(app);
       await app.pressControl('Trends');
     },
     async 'trends-all-zeros'(app) {
@@ -50,8 +50,6 @@ export const HEALTH_STATES = [
 ];
 
 async function openVacantTrends(app: AppDriver) {
-  await openNewBuilding(app);
-  await app.pressControl('Add unit');
-  await app.submitForm({ 'Unit label': '101', 'Standard rent': '60000' });
+  await addMapleCourt(app, ['101']);
   await app.pressControl('Trends');
 }

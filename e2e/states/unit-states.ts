@@ -1,14 +1,14 @@
-import { openNewBuilding } from './building-states';
+import { addMapleCourt } from '../setup-steps';
 import { defineStates, LONG_NAME, MAPLE_COURT } from './screen-state';
 
 export const UNIT_STATES = [
   ...defineStates('', {
     async 'units-empty'(app) {
-      await openNewBuilding(app);
+      await addMapleCourt(app);
       await app.pressControl('See all units');
     },
     async 'unit-batch'(app) {
-      await openNewBuilding(app);
+      await addMapleCourt(app);
       await app.pressButtons('More actions', 'Add several units');
       await app.fillFields({ Floors: '2', 'Units per floor': '5', 'Standard rent': '60000' });
       await app.pressControl('Unit 104', 'checkbox');

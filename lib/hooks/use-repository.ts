@@ -3,6 +3,7 @@ import {
   type QueryKey,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -62,4 +63,11 @@ export function useRepositoryMutation<Variables, Result>(
     },
   });
   return mutateAsync;
+}
+
+/** Returns a function that refetches every failed query of the focused screen. */
+export function useRetryFailedQueries(): () => void {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
 }

@@ -147,7 +147,7 @@ describe('with the network offline', () => {
 test('11: an export restores the buildings and records after an erase', async () => {
   const { services } = await renderApp({ ...VACANT_NOTEBOOK, events: [buildEvent()] });
 
-  await pressButtons('Settings', /^Export all data/, /^Erase all data/, /^Erase/);
+  await pressButtons('Settings', 'Export all data', 'Erase all data', 'Erase everything', 'Back');
   expect(screen.getByText('Add your first building')).toBeVisible();
 
   const bytes = Buffer.from(services.files.shareFile.mock.calls[0][0].textChunks.join(''));
@@ -156,7 +156,7 @@ test('11: an export restores the buildings and records after an erase', async ()
     byteCount: bytes.length,
     readBytes: async () => bytes,
   });
-  await pressButtons('Settings', /^Import from a file/, 'Replace data');
+  await pressButtons('Settings', 'Import from a file', 'Replace data', 'Back');
   expect(getControl(/^Maple Court · 2 units/)).toBeVisible();
   await openTab('Records');
   expect(getControl(/^Pump pressure switch/)).toBeVisible();

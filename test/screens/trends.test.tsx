@@ -25,7 +25,7 @@ test('the table lists each month of the range, newest first', async () => {
 test('touching one chart selects that month in both', async () => {
   await renderApp(NOTEBOOK, TRENDS_PATH);
   await chooseOption('All');
-  const plot = screen.getByLabelText(/^Occupancy by month/).find(({ props }) => props.onResponderGrant);
+  const [plot] = screen.getByLabelText(/^Occupancy by month/).findAll(({ props }) => props.onResponderGrant);
 
   await runAction(() =>
     fireEvent(plot, 'responderGrant', { nativeEvent: { locationX: 70, locationY: 60 }, preventDefault() {} }),

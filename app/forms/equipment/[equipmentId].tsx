@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { EditEquipmentScreen } from '@/components/equipment/EquipmentFormScreen';
 
 export default function EditEquipmentRoute(): ReactElement {
-  const { equipmentId } = useLocalSearchParams<{ equipmentId: string }>();
-  return <EditEquipmentScreen equipmentId={equipmentId} />;
+  const { equipmentId, origin } = useLocalSearchParams<{ equipmentId: string; origin?: 'detail' }>();
+  return <EditEquipmentScreen equipmentId={equipmentId} isOpenedFromDetail={origin === 'detail'} />;
 }
