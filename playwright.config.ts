@@ -1,17 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './e2e/find-chromium';
 
 const PORT = 4173;
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error(`CHROMIUM_PATH is unset and PATH contains none of: ${BROWSER_COMMANDS.join(', ')}`);
-  return executablePath;
-}
 
 export default defineConfig({
   testDir: 'e2e',
