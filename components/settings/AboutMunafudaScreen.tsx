@@ -57,19 +57,19 @@ export function AboutMunafudaScreen(): ReactElement {
 
       <TitledCard title="Moving to a new phone">
         <RowContent
-          icon="numeric-1"
+          icon="numeric-1-circle"
           tone="info"
           title="Export on the old phone"
           subtitle="In Settings, tap “Export all data”."
         />
         <RowContent
-          icon="numeric-2"
+          icon="numeric-2-circle"
           tone="info"
           title="Send the file to the new phone"
           subtitle="Use AirDrop, Quick Share, a cable or any storage you trust."
         />
         <RowContent
-          icon="numeric-3"
+          icon="numeric-3-circle"
           tone="info"
           title="Import on the new phone"
           subtitle="In Settings, tap “Import from a file”. Check your records before you erase the old phone."

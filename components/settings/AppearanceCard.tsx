@@ -23,7 +23,7 @@ export function AppearanceCard(): ReactElement {
         <RowContent
           title="Theme"
           subtitle="Follow your phone, or choose one"
-          icon="theme-light-dark"
+          icon="palette-outline"
           tone="accent"
         />
         <View style={styles.control}>

@@ -19,7 +19,7 @@ export function ExportReminderRow(): ReactElement | null {
       <DataFlowRow
         flow={exportFlow}
         title="Export a copy"
-        hint={`Changes since ${formatTimestampDate(firstUnexportedChangeAt)} are not in an export yet`}
+        hint={`Unexported changes since ${formatTimestampDate(firstUnexportedChangeAt)}`}
         icon="export-variant"
         tone="neutral"
       />

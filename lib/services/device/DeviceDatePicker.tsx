@@ -20,6 +20,11 @@ function AndroidDatePicker({
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactElement {
+  // A change of either handler resets the open dialog to `value`, so those of the first render are kept.
+  const [handlers] = useState({
+    onValueChange: (_event: unknown, date: Date) => onSelect(toIsoDate(date)),
+    onDismiss,
+  });
   return (
     <DateTimePicker
       mode="date"
@@ -27,8 +32,7 @@ function AndroidDatePicker({
       // Without minimumDate the Android dialog's range starts at 1970.
       minimumDate={toLocalDate(minDate)}
       maximumDate={toLocalDate(maxDate)}
-      onValueChange={(_event, date) => onSelect(toIsoDate(date))}
-      onDismiss={onDismiss}
+      {...handlers}
     />
   );
 }

@@ -16,8 +16,7 @@ const UNIFORM_TYPE_IDENTIFIERS = {
 export const deviceFileService: FileService = {
   async shareFile({ name, mimeType, textChunks }) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
-    file.create({ intermediates: true, overwrite: true });
-    for (const textChunk of textChunks) file.write(textChunk, { append: true });
+    writeTextChunks(file, textChunks);
     await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType], dialogTitle: name });
   },
 
@@ -37,3 +36,14 @@ export const deviceFileService: FileService = {
     }
   },
 };
+
+// File.write with `append` is unsuitable: on iOS a full disk raises an uncaught native exception.
+function writeTextChunks(file: File, textChunks: readonly string[]): void {
+  file.create({ intermediates: true, overwrite: true });
+  const fileHandle = file.open();
+  try {
+    for (const textChunk of textChunks) fileHandle.writeBytes(new TextEncoder().encode(textChunk));
+  } finally {
+    fileHandle.close();
+  }
+}

@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+
+import { AppDriver } from './app-driver';
+import { createSampleBackup } from './backup-files';
+import { expect, test } from './fixtures';
+
+const MAX_HEAP_MEGABYTES = 250;
+const LARGE_OPERATION_TIMEOUT_MS = 180_000;
+
+// The page crashes, and the test fails, if its JavaScript heap would exceed the limit.
+test.use({
+  launchOptions: ({ launchOptions }, runTests) =>
+    runTests({ ...launchOptions, args: [`--js-flags=--max-heap-size=${MAX_HEAP_MEGABYTES}`] }),
+});
+test.describe.configure({ timeout: 3 * LARGE_OPERATION_TIMEOUT_MS });
+
+/** Picks a file on disk, because Playwright transfers an in-memory file through the page's heap. */
+async function pickBackup(app: AppDriver, text: string) {
+  const filePath = test.info().outputPath('backup.json');
+  await writeFile(filePath, text);
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressControl('Import from a file');
+  await (await fileChooser).setFiles(filePath);
+  await app.getControl('Replace data').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
+}
+
+/** Returns a digest of everything but `exportedAt`, so that a mismatch does not print megabytes. */
+function hashBackup(text: string) {
+  return createHash('sha256')
+    .update(text.replace(/"exportedAt": ".*"/, ''))
+    .digest('hex');
+}
+
+async function exportAndHash(app: AppDriver) {
+  return hashBackup(await readFile(await app.shareFile('Export all data'), 'utf8'));
+}
+
+test('the large notebook imports and exports unchanged within the heap limit', async ({ app }) => {
+  const text = await createSampleBackup('large');
+  await app.launch();
+  await app.pressControl('Settings');
+
+  await pickBackup(app, text);
+  await app.pressControl('Replace data');
+  await app.getText('Notebook imported').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
+
+  expect(await exportAndHash(app)).toBe(hashBackup(text));
+});
+
+test('closing the page during an import leaves the previous notebook intact', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.launch('?sample=demo');
+  await app.pressControl('Settings');
+  const expectedHash = await exportAndHash(app);
+  await pickBackup(app, await createSampleBackup('large'));
+
+  await app.pressControl('Replace data');
+  // By 40% the transaction has outgrown SQLite's page cache and written to the file.
+  await app.getText(/^[4-8]\d%$/).waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
+  await page.close();
+
+  const reopenedApp = new AppDriver(await context.newPage());
+  await reopenedApp.launch();
+  await reopenedApp.pressControl('Settings');
+  expect(await exportAndHash(reopenedApp)).toBe(expectedHash);
+});
