@@ -8,10 +8,17 @@ import { expect, test } from './fixtures';
 const MAX_HEAP_MEGABYTES = 250;
 const LARGE_OPERATION_TIMEOUT_MS = 180_000;
 
-// The page crashes, and the test fails, if its JavaScript heap would exceed the limit.
 test.use({
-  launchOptions: ({ launchOptions }, runTests) =>
-    runTests({ ...launchOptions, args: [`--js-flags=--max-heap-size=${MAX_HEAP_MEGABYTES}`] }),
+  // A persistent context, unlike the default one, stores the database on disk. '' is a temporary profile.
+  async context({ playwright, launchOptions }, runTest) {
+    const context = await playwright.chromium.launchPersistentContext('', {
+      ...launchOptions,
+      // The page crashes, and the test fails, if its JavaScript heap would exceed the limit.
+      args: [`--js-flags=--max-heap-size=${MAX_HEAP_MEGABYTES}`],
+    });
+    await runTest(context);
+    await context.close();
+  },
 });
 test.describe.configure({ timeout: 3 * LARGE_OPERATION_TIMEOUT_MS });
 
@@ -59,8 +66,8 @@ test('closing the page during an import leaves the previous notebook intact', as
   await pickBackup(app, await createSampleBackup('large'));
 
   await app.pressControl('Replace data');
-  // By 40% the transaction has outgrown SQLite's page cache and written to the file.
-  await app.getText(/^[4-8]\d%$/).waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
+  // By 70% the transaction has outgrown SQLite's page cache and written to the file.
+  await app.getText(/^[78]\d%$/).waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
   await page.close();
 
   const reopenedApp = new AppDriver(await context.newPage());

@@ -61,7 +61,7 @@ function parseJson(text: string): unknown {
   } catch (error) {
     throw new BackupError(
       `text is not valid JSON: ${String(error)}`,
-      'This file is not complete JSON. It may be cut short, or another kind of file. Choose a file made with “Export all data”.',
+      'This file is not valid JSON. It may be damaged, cut short or another kind of file. Choose a file made with “Export all data”.',
     );
   }
 }

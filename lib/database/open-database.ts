@@ -4,6 +4,14 @@ import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 import type { SqlDriver } from './sql-driver';
 
+// The page cache is limited to 32 MB. With the default of 2 MB, an import rewrites most pages many times.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY`;
+
 /**
  * Configures the connection and applies each pending migration in one transaction with its
  * `schemaVersion`. On failure the connection is closed; the file is never deleted or recreated.
@@ -17,9 +25,7 @@ export async function openDatabase(
     const storedVersion = await readSchemaVersion(driver);
     if (storedVersion > migrations.length)
       throw new UnsupportedSchemaVersionError(storedVersion, migrations.length);
-    await driver.executeScript(
-      'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-    );
+    await driver.executeScript(CONNECTION_PRAGMAS);
 
     const database = createDatabase(driver);
     for (const [index, migration] of migrations.entries()) {

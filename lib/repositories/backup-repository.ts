@@ -1,8 +1,9 @@
 import type { SqlDriver } from '@/lib/database/sql-driver';
 import { sumValues } from '@/lib/utils/collections';
-import { createProgressCounter } from '@/lib/utils/progress';
+import { createProgressCounter, scaleProgress } from '@/lib/utils/progress';
 import type {
   EntityByTable,
+  NotebookData,
   NotebookSnapshot,
   ProgressListener,
   RowCounts,
@@ -51,16 +52,14 @@ export function createBackupRepository({ database, getTimestamp }: RepositoryCon
 
     replaceAllData: (snapshot, onProgress) =>
       database.runTransaction(async (driver) => {
-        const rowCount = sumValues(TABLE_NAMES, (table) => snapshot[table].length);
-        await deleteAllRows(driver);
-        await upsertNotebookData(driver, snapshot, createProgressCounter(rowCount, onProgress));
+        await replaceRows(driver, snapshot, onProgress);
         await savePreferences(driver, snapshot.settings);
         await driver.runStatement('UPDATE settings SET firstUnexportedChangeAt = NULL');
       }),
 
     eraseAllData: (onProgress) =>
       database.runTransaction(async (driver) => {
-        await deleteAllRows(driver, onProgress);
+        await replaceRows(driver, {}, onProgress);
         await driver.runStatement(RESET_SETTINGS_SQL);
       }),
 
@@ -106,11 +105,25 @@ async function selectSnapshot(driver: SqlDriver, onProgress?: ProgressListener):
   };
 }
 
-/** Child tables are emptied first, so no delete cascades. */
-async function deleteAllRows(driver: SqlDriver, onProgress?: ProgressListener): Promise<void> {
-  const countEmptiedTables = createProgressCounter(TABLE_NAMES.length, onProgress);
-  for (const table of [...TABLE_NAMES].reverse()) {
-    await driver.runStatement(`DELETE FROM ${table}`);
-    countEmptiedTables(1);
+/** Drops the indexes and recreates them afterwards, which is faster than updating them row by row. */
+async function replaceRows(
+  driver: SqlDriver,
+  data: Partial<NotebookData>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const indexes = await driver.selectRows<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+  );
+  for (const { name } of indexes) await driver.runStatement(`DROP INDEX ${name}`);
+
+  // Child tables are emptied first, so no delete cascades.
+  for (const table of [...TABLE_NAMES].reverse()) await driver.runStatement(`DELETE FROM ${table}`);
+  const rowCount = sumValues(TABLE_NAMES, (table) => data[table]?.length ?? 0);
+  await upsertNotebookData(driver, data, createProgressCounter(rowCount, scaleProgress(onProgress, 0, 0.75)));
+
+  const countCreatedIndexes = createProgressCounter(indexes.length, scaleProgress(onProgress, 0.75, 1));
+  for (const { sql } of indexes) {
+    await driver.runStatement(sql);
+    countCreatedIndexes(1);
   }
 }

@@ -11,7 +11,7 @@ describe('the document', () => {
   ])('rejects %s as invalid JSON', async (_description, text) => {
     await expect(parseBackup(text)).rejects.toMatchObject({
       message: expect.stringMatching(/^text is not valid JSON/),
-      userMessage: expect.stringMatching(/^This file is not complete JSON/),
+      userMessage: expect.stringMatching(/^This file is not valid JSON/),
     });
   });
 

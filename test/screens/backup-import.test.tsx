@@ -70,7 +70,7 @@ test('a cancelled picker opens no dialog', async () => {
 });
 
 test.each([
-  ['truncated', buildPickedFile(BACKUP_TEXT.slice(0, -1)), /not complete JSON/],
+  ['truncated', buildPickedFile(BACKUP_TEXT.slice(0, -1)), /not valid JSON/],
   ['newer', buildPickedFile(JSON.stringify(buildBackup({ schemaVersion: 2 }))), /newer Munafuda/],
   [
     'inconsistent',
