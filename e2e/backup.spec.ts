@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { compareStrings } from '@/lib/utils/collections';
+
 import { AppDriver } from './app-driver';
 import { createSampleBackup } from './backup-files';
 import { expect, test } from './fixtures';
@@ -32,11 +34,14 @@ async function pickBackup(app: AppDriver, text: string) {
   await app.getControl('Replace data').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
 }
 
-/** Returns a digest of everything but `exportedAt`, so that a mismatch does not print megabytes. */
+/** Returns a digest that ignores `exportedAt` and key order, so that a mismatch does not print megabytes. */
 function hashBackup(text: string) {
-  return createHash('sha256')
-    .update(text.replace(/"exportedAt": ".*"/, ''))
-    .digest('hex');
+  const sortKeys = (_key: string, value: unknown) =>
+    value?.constructor === Object
+      ? Object.entries(value).sort(([first], [second]) => compareStrings(first, second))
+      : value;
+  const canonicalText = JSON.stringify({ ...JSON.parse(text), exportedAt: null }, sortKeys);
+  return createHash('sha256').update(canonicalText).digest('hex');
 }
 
 async function exportAndHash(app: AppDriver) {

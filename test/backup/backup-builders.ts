@@ -15,7 +15,7 @@ import {
 
 export const DEFAULT_PREFERENCES = { currency: 'JPY', dueSoonDays: 60, theme: 'system' } as const;
 
-const EMPTY_NOTEBOOK: NotebookData = {
+export const EMPTY_NOTEBOOK: NotebookData = {
   buildings: [],
   units: [],
   tenancies: [],

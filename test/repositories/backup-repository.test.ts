@@ -1,6 +1,12 @@
 import { openRepository } from '@/lib/repositories/repository';
 
-import { buildBackup, buildEvents, DEFAULT_PREFERENCES, MINIMAL_NOTEBOOK } from '../backup/backup-builders';
+import {
+  buildBackup,
+  buildEvents,
+  DEFAULT_PREFERENCES,
+  EMPTY_NOTEBOOK,
+  MINIMAL_NOTEBOOK,
+} from '../backup/backup-builders';
 import { buildBuilding, buildEvent } from '../builders';
 import { createInMemoryRepository } from '../in-memory-repository';
 import { openInMemorySqlDriver, readDatabaseFile } from '../in-memory-sql-driver';
@@ -34,14 +40,9 @@ describe('replaceAllData', () => {
     );
 
     expect(await repository.getSnapshot()).toEqual({
+      ...EMPTY_NOTEBOOK,
       settings: CUSTOM_PREFERENCES,
       buildings: [SECOND_BUILDING],
-      units: [],
-      tenancies: [],
-      rentChanges: [],
-      equipment: [],
-      events: [],
-      scenarios: [],
     });
   });
 
