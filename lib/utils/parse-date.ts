@@ -1,6 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 import type { IsoDate } from '@/types/common';
+import type { DateOrder } from '@/types/csv';
 
 import { toIsoDate } from './dates';
 
@@ -28,24 +29,20 @@ const JAPANESE_ERAS = [
   { names: ['大正', '大', 't'], firstYear: 1912 },
 ];
 
-// A weekday in parentheses or a local time of day. A time with a UTC offset is not matched.
-const IGNORED_SUFFIX_PATTERN = / ?\([日月火水木金土]\)$|[ t]\d{1,2}:\d{2}(?::\d{2})?(?: ?[ap]m)?$/;
+// A time with a UTC offset is not matched: its calendar date depends on the time zone.
+const LOCAL_TIME_PATTERN = /[ t]\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]m)?$/;
+const WEEKDAY_PATTERN =
+  /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? | ?\([日月火水木金土]\)$| ?[日月火水木金土]曜日$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_FIRST_PATTERN = /^(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2}) ?日?$/;
+const YEAR_LAST_PATTERN = /^(\d{1,2}) ?[-/.] ?(\d{1,2}) ?[-/.] ?(\d{4})$/;
 const ERA_PATTERN = /^([^\d .]{1,2})[ .]?(\d{1,2}|元) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2}) ?日?$/;
 const DAY_FIRST_NAMED_PATTERN = /^(\d{1,2})(?:st|nd|rd|th)?[ -]([a-z]{3,})\.?,?[ -](\d{4})$/;
 const MONTH_FIRST_NAMED_PATTERN = /^([a-z]{3,})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})$/;
 
 /** Returns the date in `text`, or null if the date does not exist or its field order is ambiguous. */
 export function parseDate(text: string): IsoDate | null {
-  const normalizedText = text.normalize('NFKC').trim().toLowerCase();
-  if (normalizedText.length > MAX_DATE_TEXT_LENGTH) return null;
-  // Japanese input methods produce a prolonged sound mark or a minus sign for the hyphen key.
-  const dateText = normalizedText
-    .replace(/[ー−‐–]/g, '-')
-    .replace(/\s+/g, ' ')
-    .replace(IGNORED_SUFFIX_PATTERN, '');
-
+  const dateText = normalizeDateText(text);
   const numericMatch = YEAR_FIRST_PATTERN.exec(dateText) ?? COMPACT_PATTERN.exec(dateText);
   if (numericMatch) {
     const [, year, month, day] = numericMatch;
@@ -67,6 +64,29 @@ export function parseDate(text: string): IsoDate | null {
     return buildIsoDate(Number(year), toMonthNumber(monthName), Number(day));
   }
   return null;
+}
+
+/** Returns both readings of a date such as 01/04/2026. A reading that does not exist is null. */
+export function parseYearLastDate(text: string): Record<DateOrder, IsoDate | null> {
+  const match = YEAR_LAST_PATTERN.exec(normalizeDateText(text));
+  if (match === null) return { dayFirst: null, monthFirst: null };
+  const [, first, second, year] = match;
+  return {
+    dayFirst: buildIsoDate(Number(year), Number(second), Number(first)),
+    monthFirst: buildIsoDate(Number(year), Number(first), Number(second)),
+  };
+}
+
+/** Folds case and width, and removes a weekday and a time of day. Returns '' for oversized text. */
+function normalizeDateText(text: string): string {
+  const normalizedText = text.normalize('NFKC').trim().toLowerCase();
+  if (normalizedText.length > MAX_DATE_TEXT_LENGTH) return '';
+  // Japanese input methods produce a prolonged sound mark or a minus sign for the hyphen key.
+  return normalizedText
+    .replace(/[ー−‐–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .replace(LOCAL_TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '');
 }
 
 /** Returns null unless the date exists and `year` has four digits. `month` is 1-based. */

@@ -6,12 +6,17 @@ const CURRENCY_PREFIX_PATTERN = /^(?:[¥\\$€£]|JPY) ?/i;
 const CURRENCY_SUFFIX_PATTERN = / ?(?:[円¥$€£]|yen|JPY|\.?-)$/i;
 const MAGNITUDE_PATTERN = /^(?:([^億万千]+)億)?(?:([^億万千]+)(千?)万)?(?:([^億万千]+)千)?([^億万千]+)?$/;
 const NUMBER_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.\d+)?$/;
-// A point before three digits is a thousands separator in some locales: 62.000.
-const AMBIGUOUS_POINT_PATTERN = /\.\d{3}$/;
+// 62.000 has a thousands separator in some locales, and 6万2 is colloquial for 62,000.
+const AMBIGUOUS_AMOUNT_PATTERN = /\.\d{3}$|[億万千] ?\d$/;
 const MAX_NUMBER_TEXT_LENGTH = 64;
 
 /** Returns the non-negative integer amount in `text`, or null if `text` is invalid or ambiguous. */
 export function parseMoney(text: string): number | null {
+  return parseScaledMoney(text, 1);
+}
+
+/** Like `parseMoney` for an amount in units of `scale`: 6.2 with a scale of 10,000 is 62,000. */
+export function parseScaledMoney(text: string, scale: number): number | null {
   const amountText = text
     .normalize('NFKC')
     .trim()
@@ -19,7 +24,7 @@ export function parseMoney(text: string): number | null {
     .replace(CURRENCY_SUFFIX_PATTERN, '');
   if (amountText === '' || amountText.length > MAX_NUMBER_TEXT_LENGTH) return null;
   const match = MAGNITUDE_PATTERN.exec(amountText);
-  if (match === null || AMBIGUOUS_POINT_PATTERN.test(amountText)) return null;
+  if (match === null || AMBIGUOUS_AMOUNT_PATTERN.test(amountText)) return null;
 
   const [, hundredMillions, tenThousands, thousandPrefix, thousands, ones] = match;
   const terms: [string | undefined, number][] = [
@@ -34,6 +39,7 @@ export function parseMoney(text: string): number | null {
     if (!NUMBER_PATTERN.test(coefficient.trim())) return null;
     amount = amount.plus(new PreciseDecimal(coefficient.replace(/[,\s]/g, '')).times(multiplier));
   }
+  amount = amount.times(scale);
   return amount.isInteger() && amount.lte(Number.MAX_SAFE_INTEGER) ? amount.toNumber() : null;
 }
 
