@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { buildEventImportMenuItem } from '@/components/csv-import/import-routes';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useConfirmedDeletion } from '@/components/ui/use-confirmed-deletion';
+import { useShareRentRollCsv } from '@/lib/hooks/use-csv-sharing';
 import type { Building } from '@/types/building';
 
 import { returnToBuildingList, useBuildingDeletion } from './use-building-deletion';
 
 export function BuildingMenu({ building }: { building: Building }): ReactElement {
   const confirmDeletion = useConfirmedDeletion(useBuildingDeletion(building, returnToBuildingList));
+  const shareRentRoll = useShareRentRollCsv(building);
   return (
     <MenuButton
       title={building.name}
@@ -24,6 +27,19 @@ export function BuildingMenu({ building }: { building: Building }): ReactElement
           description: 'Floors × units per floor',
           icon: 'view-grid-plus',
           onPress: () => router.navigate(`/forms/unit/batch?buildingId=${building.id}`),
+        },
+        {
+          label: 'Import rent roll',
+          description: 'Units and tenants from a spreadsheet',
+          icon: 'table-account',
+          onPress: () => router.navigate(`/import/rent-roll?buildingId=${building.id}`),
+        },
+        buildEventImportMenuItem(building.id),
+        {
+          label: 'Share as CSV',
+          description: 'The rent roll, one row for each unit',
+          icon: 'export-variant',
+          onPress: shareRentRoll,
         },
         {
           label: 'Delete building',

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { NoBuildingsMessage } from '@/components/buildings/NoBuildingsMessage';
+import { openEventImport } from '@/components/csv-import/import-routes';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryFallback } from '@/components/screen/QueryFallback';
 import { AppButton } from '@/components/ui/AppButton';
@@ -82,6 +83,12 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
         message="Log repairs, inspections and calls as they happen, and find them again years later."
       >
         <AppButton label="Add record" icon="plus" onPress={addEvent} />
+        <AppButton
+          label="Import records"
+          icon="table-arrow-down"
+          variant="tonal"
+          onPress={() => openEventImport(buildingId)}
+        />
       </EmptyMessage>
     );
   }
@@ -94,7 +101,7 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
       actions={
         hasControls && (
           <>
-            {isTabRoot && <EventListMenu filter={filter} />}
+            <EventListMenu filter={filter} eventCount={totals?.eventCount} isTabRoot={isTabRoot} />
             <HeaderButton icon="plus" accessibilityLabel="Add record" isPrimary onPress={addEvent} />
           </>
         )
