@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/screen/Screen';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { RowContent } from '@/components/ui/ListRow';
@@ -10,8 +11,10 @@ import { RADII } from '@/lib/theme/tokens';
 
 import { VERSION_TEXT } from './settings-text';
 import { TitledCard } from './TitledCard';
+import { useExportFlow } from './use-export-flow';
 
 export function AboutMunafudaScreen(): ReactElement {
+  const exportFlow = useExportFlow();
   return (
     <Screen title="About">
       <AppCard>
@@ -75,6 +78,8 @@ export function AboutMunafudaScreen(): ReactElement {
           subtitle="In Settings, tap “Import from a file”. Check your records before you erase the old phone."
         />
       </TitledCard>
+      <AppButton label="Export now" icon="export-variant" variant="tonal" onPress={exportFlow.startFlow} />
+      {exportFlow.dialog}
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export const SETTINGS_STATES = [
       await app.pressControl('Add building');
       await app.submitForm({ Name: 'Maple Court' });
       await app.page.clock.setSystemTime(new Date('2027-02-08T10:00:00+09:00'));
+      await app.page.clock.fastForward('01:00');
       await app.getControl('Export a copy').waitFor();
     },
   }),

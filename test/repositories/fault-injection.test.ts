@@ -16,6 +16,7 @@ import { OCCUPIED_NOTEBOOK } from '../notebooks';
 
 const INSPECTION = buildEvent({ type: 'inspection', equipmentId: 'equipment-1', status: 'open' });
 const MOVE_IN = { ...buildTenancy({ startDate: '2025-04-15' }), notes: 'Two keys' };
+const CSV_ROW = { rowNumber: 2, buildingName: 'Maple Court' };
 
 const NOTEBOOK = {
   ...OCCUPIED_NOTEBOOK,
@@ -60,10 +61,24 @@ const WRITE_CASES: { [Method in keyof Repository]?: Parameters<Repository[Method
   recordExport: [],
   replaceAllData: [buildBackup({ buildings: [buildBuilding()], events: buildEvents(501) })],
   eraseAllData: [],
+  importCsvRows: [
+    { kind: 'events', rows: [{ ...CSV_ROW, ...INSPECTION, unitLabel: '101', equipmentName: 'Water pump' }] },
+  ],
 };
 
+const RENT_ROLL_IMPORT_CASE: [string, Parameters<Repository['importCsvRows']>] = [
+  'importCsvRows',
+  [
+    {
+      kind: 'rentRoll',
+      buildingId: 'building-1',
+      rows: [{ ...CSV_ROW, unit: buildUnit({ label: '201' }), moveIn: MOVE_IN }],
+    },
+  ],
+];
+
 // compactDatabase changes no row.
-const READ_METHOD_PATTERN = /^((get|list|count)[A-Z]|compactDatabase$)/;
+const READ_METHOD_PATTERN = /^((get|list|count|plan)[A-Z]|compactDatabase$)/;
 
 /** Makes the statement with the 1-based `failingIndex` reject, and returns a count of statements. */
 function interceptStatements(driver: SqlDriver, failingIndex?: number) {
@@ -101,8 +116,8 @@ test('every repository method that is not a read has a write case', async () => 
   expect(Object.keys(WRITE_CASES).sort()).toEqual(writeMethods.sort());
 });
 
-test.each(Object.entries(WRITE_CASES))(
-  '%s changes nothing when any one statement fails, and succeeds on retry',
+test.each([...Object.entries(WRITE_CASES), RENT_ROLL_IMPORT_CASE])(
+  '%s changes nothing when any one statement fails, and succeeds on retry (case %#)',
   async (method, methodArguments) => {
     const statementCount = await countStatements(method, methodArguments);
     expect(statementCount).toBeGreaterThanOrEqual(3);

@@ -52,6 +52,14 @@ describe('Export all data', () => {
   });
 });
 
+test('About offers the export for a move to a new phone', async () => {
+  const { services } = await renderApp(MINIMAL_NOTEBOOK, '/settings/about');
+
+  await pressButtons('Export now');
+
+  expect(services.files.shareFile).toHaveBeenCalledTimes(1);
+});
+
 describe('the export reminder', () => {
   /** Makes a change on 2027-01-08, then launches the app `dayCount` days later. */
   async function launchAfterChange(dayCount: number) {

@@ -20,12 +20,10 @@ function mockPickedFile(text: string) {
   const file = new File(Paths.cache, 'DocumentPicker', 'generated-name.json');
   file.create({ intermediates: true });
   file.write(text);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
+  });
   return file;
 }
 
