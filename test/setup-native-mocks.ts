@@ -24,6 +24,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// The date picker's Android entry point requires these native modules when it is imported.
+for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${pickerName}Picker`, () => ({}));
+}
+
 // A console warning or error, such as React's for a missing key, fails the test that caused it.
 const consoleMessages: string[] = [];
 console.warn = console.error = (...values) => consoleMessages.push(format(...values));

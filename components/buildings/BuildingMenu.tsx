@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { buildEventImportMenuItem } from '@/components/csv-import/import-routes';
+import { navigateBack } from '@/components/screen/navigate-back';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useConfirmedDeletion } from '@/components/ui/use-confirmed-deletion';
 import { useShareRentRollCsv } from '@/lib/hooks/use-csv-sharing';
 import type { Building } from '@/types/building';
 
-import { returnToBuildingList, useBuildingDeletion } from './use-building-deletion';
+import { useBuildingDeletion } from './use-building-deletion';
 
 export function BuildingMenu({ building }: { building: Building }): ReactElement {
-  const confirmDeletion = useConfirmedDeletion(useBuildingDeletion(building, returnToBuildingList));
+  const confirmDeletion = useConfirmedDeletion(useBuildingDeletion(building, navigateBack));
   const shareRentRoll = useShareRentRollCsv(building);
   return (
     <MenuButton

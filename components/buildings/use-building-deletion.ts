@@ -26,5 +26,3 @@ export function useBuildingDeletion(building: Building, onDeleted: () => void): 
     },
   };
 }
-
-export { navigateBack as returnToBuildingList } from '@/components/screen/navigate-back';

@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ScreenFrame, type ScreenHeaderProps, ScrollingTitle } from '@/components/screen/ScreenFrame';
 import { useScreenScroll } from '@/components/screen/use-screen-scroll';
 import { AppButton } from '@/components/ui/AppButton';
@@ -14,7 +15,6 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { FlexibleRow } from '@/components/ui/FlexibleRow';
 import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { layoutStyles } from '@/lib/theme/layout-styles';
-import { createThemedStyles } from '@/lib/theme/theme-context';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { FieldRefs } from './field-registry';
@@ -43,7 +43,6 @@ export function FormScreen<Input>({
   children,
   ...headerProps
 }: FormScreenProps<Input>): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isStacked = useIsLayoutStacked();
   const { isTitleHidden, scrollProps } = useScreenScroll();
@@ -85,27 +84,14 @@ export function FormScreen<Input>({
         </KeyboardAwareScrollView>
       </FadeInView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
+        <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           <FlexibleRow>
             {footerContent}
             {!isStacked && secondaryButton}
             <AppButton label="Save" isBusy={isSubmitting} onPress={() => submitForm(onSave)} />
           </FlexibleRow>
-        </View>
+        </ScreenFooter>
       </KeyboardStickyView>
     </ScreenFrame>
   );
 }
-
-const useStyles = createThemedStyles((theme) => ({
-  footer: {
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.gap,
-    borderTopWidth: 1,
-    borderColor: theme.border,
-    backgroundColor: theme.card,
-  },
-}));

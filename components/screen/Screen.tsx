@@ -16,7 +16,8 @@ export function Screen({
   return (
     <ScreenFrame {...headerProps} isTitleHidden={isTitleHidden}>
       <FadeInView>
-        <ScrollView {...scrollProps}>
+        {/* tabIndex lets a hardware keyboard scroll a screen whose content has no control. */}
+        <ScrollView {...scrollProps} tabIndex={0}>
           <View style={layoutStyles.stack}>
             <ScrollingTitle {...headerProps} />
             {children}

@@ -29,6 +29,7 @@ export function AppToaster(): ReactElement {
       toastOptions={{
         style: styles.toast,
         success: styles.success,
+        loading: styles.success,
         error: styles.error,
         titleStyle: styles.title,
       }}
