@@ -1,5 +1,6 @@
 // Fast Refresh in the browser requires this to be the first import.
 import '@expo/metro-runtime';
+import './browser/preview.css';
 
 import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
@@ -72,13 +72,20 @@ export class AppDriver {
     await submitButton?.waitForElementState('hidden');
   }
 
-  async pickFile(buttonName: Name, name: string, content: Buffer | string): Promise<void> {
+  pickFile(buttonName: Name, name: string, content: Buffer | string): Promise<void> {
+    return this.answerFileChooser(buttonName, {
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  /** A path avoids the page's heap, through which Playwright transfers an in-memory file. */
+  async answerFileChooser(buttonName: Name, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressControl(buttonName);
     this.tapCount += 1;
-    await (
-      await fileChooser
-    ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+    await (await fileChooser).setFiles(file);
   }
 
   /** Returns the path of the file that pressing the button shares. */

@@ -5,32 +5,16 @@ import { compareStrings } from '@/lib/utils/collections';
 
 import { AppDriver } from './app-driver';
 import { createSampleBackup } from './backup-files';
-import { expect, test } from './fixtures';
+import { expect, largeNotebookTest as test } from './fixtures';
 
-const MAX_HEAP_MEGABYTES = 250;
 const LARGE_OPERATION_TIMEOUT_MS = 180_000;
 
-test.use({
-  // A persistent context, unlike the default one, stores the database on disk. '' is a temporary profile.
-  async context({ playwright, launchOptions }, runTest) {
-    const context = await playwright.chromium.launchPersistentContext('', {
-      ...launchOptions,
-      // The page crashes, and the test fails, if its JavaScript heap would exceed the limit.
-      args: [`--js-flags=--max-heap-size=${MAX_HEAP_MEGABYTES}`],
-    });
-    await runTest(context);
-    await context.close();
-  },
-});
 test.describe.configure({ timeout: 3 * LARGE_OPERATION_TIMEOUT_MS });
 
-/** Picks a file on disk, because Playwright transfers an in-memory file through the page's heap. */
 async function pickBackup(app: AppDriver, text: string) {
   const filePath = test.info().outputPath('backup.json');
   await writeFile(filePath, text);
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('Import from a file');
-  await (await fileChooser).setFiles(filePath);
+  await app.answerFileChooser('Import from a file', filePath);
   await app.getControl('Replace data').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
 }
 

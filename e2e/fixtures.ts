@@ -2,6 +2,8 @@ import { test as base, expect } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
 
+const MAX_HEAP_MEGABYTES = 250;
+
 /** Fails a test on a page error or a request to another origin. */
 export const test = base.extend<{ app: AppDriver }>({
   async app({ page, baseURL }, runTest) {
@@ -13,6 +15,19 @@ export const test = base.extend<{ app: AppDriver }>({
     });
     await runTest(new AppDriver(page));
     expect(violations).toEqual([]);
+  },
+});
+
+export const largeNotebookTest = test.extend({
+  // A persistent context, unlike the default one, stores the database on disk. '' is a temporary profile.
+  async context({ playwright, launchOptions }, runTest) {
+    const context = await playwright.chromium.launchPersistentContext('', {
+      ...launchOptions,
+      // The page crashes, and the test fails, if its JavaScript heap would exceed the limit.
+      args: [`--js-flags=--max-heap-size=${MAX_HEAP_MEGABYTES}`],
+    });
+    await runTest(context);
+    await context.close();
   },
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './fixtures';
+import { expect, largeNotebookTest as test } from './fixtures';
 import { waitUntilIdle } from './page-utilities';
 import { addMapleCourt, addRepair } from './setup-steps';
 

@@ -39,7 +39,9 @@ export function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
     const root = [...document.querySelectorAll('[role="dialog"]')].at(-1) ?? document.body;
     const scrollContainers = [...root.querySelectorAll('div')].filter(
-      (element) => getComputedStyle(element).overflowY === 'auto',
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' &&
+        element.checkVisibility({ visibilityProperty: true }),
     );
     return Math.max(0, ...scrollContainers.map((element) => element.scrollHeight - element.clientHeight));
   });

@@ -13,6 +13,7 @@ import { HeaderButton } from '@/components/ui/HeaderButton';
 import { OWNERSHIP_METADATA } from '@/lib/constants/building-metadata';
 import { sumOccupancies } from '@/lib/domain/occupancy';
 import { type Portfolio, usePortfolio } from '@/lib/hooks/use-buildings';
+import { useModulePreloading } from '@/lib/hooks/use-module-preloading';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatCount } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
@@ -55,6 +56,7 @@ const BuildingList = memo(function BuildingList({
 }: {
   portfolio: Portfolio;
 }): ReactElement {
+  useModulePreloading();
   const filterByStatus = (status: OwnershipStatus): BuildingSummary[] =>
     summaries.filter(({ building }) => building.ownershipStatus === status);
   const ownedSummaries = filterByStatus('owned');

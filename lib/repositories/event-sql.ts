@@ -23,7 +23,8 @@ export function buildEventCondition(filter: EventFilter, cursor: EventCursor | n
     ['events.status = ?', filter.status],
     ['events.resolvedCostCategory = ?', filter.costCategory === 'any' ? undefined : filter.costCategory],
     ['events.date >= ?', filter.startDate],
-    ['events.date <= ?', filter.endDate],
+    // The cursor is inside the range, and as the only upper bound it is where the index scan starts.
+    ['events.date <= ?', cursor ? undefined : filter.endDate],
   ];
   const conditions: SqlFragment[] = comparisons.flatMap(([sql, value]) =>
     value === undefined ? [] : { sql, parameters: [value] },

@@ -39,7 +39,7 @@ export function createOccupancyRepository({ database }: RepositoryContext): Occu
           BUILDING_ROWS_SQL,
           [today],
         );
-        const getSource = await loadOccupancySources(driver, today);
+        const getSource = await loadOccupancySources(driver, { startDate: today, endDate: today });
         return sortByLabel(rows, ({ name }) => name).map(({ lastEventDate, ...building }) => ({
           building,
           lastEventDate,
@@ -81,7 +81,8 @@ export function createOccupancyRepository({ database }: RepositoryContext): Occu
         const building = await findEntity(driver, 'buildings', buildingId);
         if (building === null) return null;
         const dates = listTrendDates(range, await selectFirstTenancyDate(driver, buildingId), today);
-        const getSource = await loadOccupancySources(driver, dates[0] ?? today, buildingId);
+        const dateRange = { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today };
+        const getSource = await loadOccupancySources(driver, dateRange, buildingId);
         return { building, points: calculateOccupancySeries(getSource(buildingId), dates) };
       }),
   };

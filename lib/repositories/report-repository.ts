@@ -22,7 +22,11 @@ export function createReportRepository({ database }: RepositoryContext): ReportR
         const { startDate } = getYearRange(year - 1);
         const { endDate } = getYearRange(year);
 
-        const getOccupancySource = await loadOccupancySources(driver, startDate, selectedBuilding?.id);
+        const getOccupancySource = await loadOccupancySources(
+          driver,
+          { startDate, endDate },
+          selectedBuilding?.id,
+        );
         const condition = buildEventCondition({
           buildingId: selectedBuilding?.id,
           startDate,
