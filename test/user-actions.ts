@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { Platform, type Role } from 'react-native';
 
 type Name = string | RegExp;
 
@@ -57,8 +57,12 @@ export async function pressButtons(...names: Name[]) {
   for (const name of names) await pressControl(name);
 }
 
+export function getTab(name: string) {
+  return getControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
 export function openTab(name: string) {
-  return pressControl(name, 'tab');
+  return runAction(() => fireEvent.press(getTab(name)));
 }
 
 export function chooseOption(name: Name) {

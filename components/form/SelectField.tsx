@@ -48,6 +48,7 @@ export function SelectField<Input>({
     <FieldFrame {...fieldProps} errorMessage={errorMessage} containerRef={containerRef}>
       <ScalePressable
         accessibilityLabel={`${fieldProps.label}: ${displayText}`}
+        accessibilityHint={errorMessage}
         aria-expanded={isPickerOpen}
         onPress={() => setIsPickerOpen(true)}
         style={[inputStyles.box, styles.select, errorMessage !== undefined && inputStyles.invalid]}

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { RuleViolationError } from '@/lib/domain/rule-violation';
 import { reportWriteError, showErrorToast } from '@/lib/utils/toasts';
@@ -24,14 +25,20 @@ export function useFormSubmission<Input>(
   // State updates are asynchronous, so only a ref can block a second press within the same frame.
   const isSubmittingRef = useRef(false);
 
-  function showFirstError(fieldNames: string[]): void {
-    const field = form.fieldRegistry.findFirstField(fieldNames);
-    if (field) {
-      field.inputRef.current?.focus();
-      scrollToField?.(field);
+  async function showFirstError(errors: FieldErrors): Promise<void> {
+    const messages = Object.values(errors)
+      .map((error) => error?.message)
+      .join(' ');
+    const field = form.fieldRegistry.findFirstField(Object.keys(errors));
+    if (!field) {
+      showErrorToast(messages);
       return;
     }
-    showErrorToast(fieldNames.map((name) => form.methods.getFieldState(name).error?.message).join(' '));
+    // While the keyboard closes, KeyboardAwareScrollView restores its earlier offset over any other.
+    await KeyboardController.dismiss();
+    field.inputRef.current?.focus();
+    scrollToField?.(field);
+    AccessibilityInfo.announceForAccessibility(messages);
   }
 
   async function submitForm(onSave: SaveHandler<Input>): Promise<void> {
@@ -41,14 +48,12 @@ export function useFormSubmission<Input>(
     // The keyboard would cover a toast.
     Keyboard.dismiss();
     try {
-      await form.methods.handleSubmit(
-        (input) => onSave(input),
-        (errors) => showFirstError(Object.keys(errors)),
-      )();
+      await form.methods.handleSubmit((input) => onSave(input), showFirstError)();
     } catch (error) {
-      if (error instanceof RuleViolationError && form.fieldRegistry.findFirstField([error.field])) {
-        form.methods.setError(error.field, { message: error.userMessage });
-        showFirstError([error.field]);
+      if (error instanceof RuleViolationError) {
+        const fieldError = { type: error.rule, message: error.userMessage };
+        form.methods.setError(error.field, fieldError);
+        await showFirstError({ [error.field]: fieldError });
       } else {
         reportWriteError(error);
       }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +12,9 @@ import { TABS } from './tabs';
 
 // The largest scale at which four labels fit a 320 dp screen.
 const MAX_LABEL_SCALE = 1.15;
+
+// iOS has no accessibility trait for the tab role and would announce plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const theme = useTheme();
@@ -32,7 +35,7 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps):
           return (
             <ScalePressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               accessibilityLabel={label}
               onPress={() => selectTab(routeName, index)}

@@ -43,6 +43,7 @@ export function ListScreen<Item>({
           {...scrollProps}
           {...listProps}
           keyboardDismissMode="on-drag"
+          automaticallyAdjustKeyboardInsets
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
           ListHeaderComponent={

@@ -38,7 +38,10 @@ export function AppDialog({ title, onClose, children }: ModalLayerProps): ReactE
 
 const useStyles = createThemedStyles((theme) => ({
   dialog: {
-    maxHeight: '90%',
+    // On iOS, Paper applies maxHeight to an inner view, so any value below 100% cuts off the content.
+    maxHeight: '100%',
+    flexShrink: 1,
+    marginVertical: SPACING.screen,
     marginHorizontal: SPACING.screen,
     borderRadius: RADII.overlay,
     borderWidth: 1,
@@ -46,6 +49,6 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   // Overrides the top margin that Paper's Dialog adds to its first child.
-  scrollView: { marginTop: 0 },
+  scrollView: { flexGrow: 0, marginTop: 0 },
   content: { gap: SPACING.card, padding: 20 },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
@@ -18,27 +19,30 @@ const TOAST_ICONS = {
 export function AppToaster(): ReactElement {
   const styles = useStyles();
   return (
-    <Toaster
-      theme={useTheme().colorScheme}
-      position="bottom-center"
-      offset={useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE}
-      duration={TOAST_DURATION_MS}
-      visibleToasts={1}
-      icons={TOAST_ICONS}
-      positionerStyle={styles.positioner}
-      toastOptions={{
-        style: styles.toast,
-        success: styles.success,
-        loading: styles.success,
-        error: styles.error,
-        titleStyle: styles.title,
-      }}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toaster
+        // The iOS window overlay is modal for VoiceOver. No screen is presented natively above this view.
+        fullWindowOverlay={false}
+        theme={useTheme().colorScheme}
+        position="bottom-center"
+        offset={useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE}
+        duration={TOAST_DURATION_MS}
+        visibleToasts={1}
+        icons={TOAST_ICONS}
+        toastOptions={{
+          style: styles.toast,
+          success: styles.success,
+          loading: styles.success,
+          error: styles.error,
+          titleStyle: styles.title,
+        }}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ text, tones }) => ({
-  positioner: { pointerEvents: 'none' },
+  layer: { pointerEvents: 'none' },
   toast: { borderRadius: RADII.card, borderWidth: 1, padding: 14 },
   success: { borderColor: tones.primary.text, backgroundColor: tones.primary.tint },
   error: { borderColor: tones.danger.text, backgroundColor: tones.danger.tint },

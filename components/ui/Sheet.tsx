@@ -26,6 +26,8 @@ export function Sheet({ title, onClose, children }: ModalLayerProps): ReactEleme
     <ModalLayer title={title} onClose={onClose}>
       <BottomSheet
         enablePanDownToClose
+        // A pan on the content would capture the drags of the iOS date picker's wheels.
+        enableContentPanningGesture={false}
         onClose={onClose}
         topInset={insets.top + SPACING.screen}
         animationConfigs={ANIMATION_CONFIG}
@@ -89,8 +91,8 @@ const useStyles = createThemedStyles((theme) => ({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginTop: 10,
-    marginBottom: 2,
+    marginTop: 12,
+    marginBottom: 6,
     borderRadius: 2,
     backgroundColor: theme.inputOutline,
   },

@@ -20,7 +20,7 @@ export function TextScaleProvider({ children }: { children: ReactNode }): ReactE
   const [textScale, setTextScale] = useState(fontScale);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setTextScale(Math.round(nativeEvent.layout.height) / TEXT_VARIANTS.body.lineHeight);
+    setTextScale(Math.round(nativeEvent.layout.height) / TEXT_VARIANTS.body.fontSize);
   }
 
   return (
@@ -44,4 +44,7 @@ export function useIsLayoutStacked(): boolean {
   return use(IsLayoutStackedContext);
 }
 
-const styles = StyleSheet.create({ probe: { position: 'absolute' } });
+// A line height equal to the font size is scaled by the same factor as the font.
+const styles = StyleSheet.create({
+  probe: { position: 'absolute', lineHeight: TEXT_VARIANTS.body.fontSize },
+});

@@ -8,6 +8,7 @@ import {
   fillFields,
   getControl,
   getScreenTitle,
+  getTab,
   openTab,
   pressButtons,
   runAction,
@@ -45,7 +46,7 @@ test.each([
   await pressButtons(buttonLabel);
 
   expect(getScreenTitle()).toBe(expectedTitle);
-  expect(getControl('Buildings', 'tab')).toBeSelected();
+  expect(getTab('Buildings')).toBeSelected();
 });
 
 describe("the platform's back action", () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../builders';
 import { OCCUPIED_NOTEBOOK } from '../notebooks';
 import { renderApp } from '../render-app';
-import { getControl, getMetric, pressButtons } from '../user-actions';
+import { getMetric, getTab, pressButtons } from '../user-actions';
 
 const NOTEBOOK = {
   ...OCCUPIED_NOTEBOOK,
@@ -55,7 +55,7 @@ test('the records of a summary opened from Records stay in that tab', async () =
   await pressButtons(/^Total spent/);
 
   expect(screen.getByText('2 records')).toBeVisible();
-  expect(getControl('Records', 'tab')).toBeSelected();
+  expect(getTab('Records')).toBeSelected();
 });
 
 test('is shared as CSV with one column per year', async () => {
