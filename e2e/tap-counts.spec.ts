@@ -30,7 +30,7 @@ async function enterTenants(app: AppDriver, { name, floorCount, vacantLabels }) 
       await app.pressControl('Skip unit');
     } else {
       const fields = {
-        'Start date': '2024-04-01',
+        'Move-in date': '2024-04-01',
         'Common fee': '3000',
         Deposit: '60000',
         'Tenant name': `Tenant ${label}`,

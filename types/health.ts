@@ -28,7 +28,6 @@ export type BuildingEquipment = {
 export type ScheduledMove = {
   type: 'move_in' | 'move_out';
   date: IsoDate;
-  tenancyId: string;
   tenantName: string | null;
   unitId: string;
   unitLabel: string;

@@ -31,10 +31,7 @@ export const BuildingCard = memo(function BuildingCard({
   const formatMoney = useMoneyFormatter();
   const { building, occupancy, lastEventDate } = summary;
   const { icon, tone } = OWNERSHIP_METADATA[building.ownershipStatus];
-  const badge =
-    building.ownershipStatus === 'sold'
-      ? OWNERSHIP_METADATA.sold
-      : BUILDING_HEALTH_METADATA[healthStatus ?? 'none'];
+  const badge = BUILDING_HEALTH_METADATA[healthStatus ?? 'none'];
   const details = joinDetails(
     formatCount(occupancy.unitCount, 'unit'),
     getStructureLabel(building),

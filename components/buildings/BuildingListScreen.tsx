@@ -21,8 +21,9 @@ import { OWNERSHIP_STATUSES, type OwnershipStatus } from '@/types/building';
 import type { BuildingSummary } from '@/types/occupancy';
 
 import { BuildingCard } from './BuildingCard';
-import { NoBuildingsMessage, openNewBuildingForm } from './NoBuildingsMessage';
+import { NoBuildingsMessage } from './NoBuildingsMessage';
 import { PortfolioTotals } from './PortfolioTotals';
+import { SoldBuildingCard } from './SoldBuildingCard';
 
 const SETTINGS_BUTTON = (
   <HeaderButton
@@ -82,7 +83,7 @@ const BuildingList = memo(function BuildingList({
             icon="plus"
             accessibilityLabel="Add building"
             isPrimary
-            onPress={openNewBuildingForm}
+            onPress={() => router.navigate('/forms/building/new')}
           />
         </>
       }
@@ -98,10 +99,14 @@ const BuildingList = memo(function BuildingList({
       renderItem={({ item }) => (
         <View style={layoutStyles.listItem}>
           {item.heading !== null && <GroupHeading title={item.heading} />}
-          <BuildingCard
-            summary={item.summary}
-            healthStatus={attention.statusByBuildingId[item.summary.building.id] ?? null}
-          />
+          {item.summary.building.ownershipStatus === 'sold' ? (
+            <SoldBuildingCard summary={item.summary} />
+          ) : (
+            <BuildingCard
+              summary={item.summary}
+              healthStatus={attention.statusByBuildingId[item.summary.building.id] ?? null}
+            />
+          )}
         </View>
       )}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { OptionPicker } from '@/components/ui/OptionPicker';
-import { buildEntityOptions } from '@/lib/utils/select-options';
+import { buildBuildingOptions } from '@/lib/utils/select-options';
 import type { Building } from '@/types/building';
 
 type BuildingPickerProps = {
@@ -11,5 +11,5 @@ type BuildingPickerProps = {
 };
 
 export function BuildingPicker({ buildings, ...pickerProps }: BuildingPickerProps): ReactElement {
-  return <OptionPicker title="Which building?" options={buildEntityOptions(buildings)} {...pickerProps} />;
+  return <OptionPicker title="Which building?" options={buildBuildingOptions(buildings)} {...pickerProps} />;
 }

@@ -7,10 +7,6 @@ import type { IconName } from '@/types/presentation';
 
 type NoBuildingsMessageProps = { title?: string; icon?: IconName; message: string; children?: ReactNode };
 
-export function openNewBuildingForm(): void {
-  router.navigate('/forms/building/new');
-}
-
 /** The empty state of every screen that needs at least one building. */
 export function NoBuildingsMessage({
   title = 'Add your first building',
@@ -20,7 +16,7 @@ export function NoBuildingsMessage({
 }: NoBuildingsMessageProps): ReactElement {
   return (
     <EmptyMessage icon={icon} title={title} message={message}>
-      <AppButton label="Add building" icon="plus" onPress={openNewBuildingForm} />
+      <AppButton label="Add building" icon="plus" onPress={() => router.navigate('/forms/building/new')} />
       {children}
     </EmptyMessage>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useCollapsedItems } from '@/components/ui/use-collapsed-items';
+import { buildBuildingOptions } from '@/lib/utils/select-options';
 import type { Building } from '@/types/building';
 import type { CsvImportOptions, CsvPreview } from '@/types/csv-import';
-import type { SelectOption } from '@/types/presentation';
 
 import { abbreviateCell } from './import-text';
 import { PickerChip } from './PickerChip';
@@ -42,13 +42,4 @@ export function BuildingChips({ preview, buildings, onChange }: PreviewControlPr
       {expandButton}
     </>
   );
-}
-
-/** The address distinguishes buildings that have the same name. */
-export function buildBuildingOptions(buildings: readonly Building[]): SelectOption<string>[] {
-  return buildings.map(({ id, name, address }) => ({
-    value: id,
-    label: name,
-    description: address ?? undefined,
-  }));
 }

@@ -5,10 +5,11 @@ import { AttentionCard } from '@/components/ui/AttentionCard';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { RowContent } from '@/components/ui/ListRow';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { buildBuildingOptions } from '@/lib/utils/select-options';
 import type { CsvPreview } from '@/types/csv-import';
 import type { SelectOption } from '@/types/presentation';
 
-import { buildBuildingOptions, type PreviewControlProps } from './BuildingChips';
+import type { PreviewControlProps } from './BuildingChips';
 import { DATE_ORDER_OPTIONS, ENCODING_OPTIONS } from './import-text';
 
 type ImportPromptProps = PreviewControlProps & { onPickFile: () => void };

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { RowContent } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { formatUnitName } from '@/components/units/unit-text';
-import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
+import { describeUnitSize, formatUnitName } from '@/components/units/unit-text';
+import { EVENT_STATUS_METADATA, EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { UNIT_STATUS_METADATA } from '@/lib/constants/unit-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { formatDate } from '@/lib/utils/format-date';
-import { formatNumber } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { CsvRowError, RentRollCsvRow, SkippedCsvRow } from '@/types/csv';
 import type { PlannedEvent } from '@/types/csv-import';
@@ -42,7 +41,7 @@ function PlannedEventRow({ rowNumber, event, buildingName, unitLabel }: PlannedE
       trailing={
         <>
           {event.cost !== null && <AmountText amount={event.cost} />}
-          {event.status === 'open' && <StatusBadge label="Open" tone="warning" />}
+          {event.status === 'open' && <StatusBadge {...EVENT_STATUS_METADATA.open} />}
         </>
       }
     >
@@ -77,8 +76,7 @@ function PlannedUnitRow({ rowNumber, unit, moveIn }: RentRollCsvRow): ReactEleme
       <AppText variant="caption" tone="neutral">
         {joinDetails(
           `Row ${rowNumber}`,
-          unit.layout,
-          unit.areaM2 !== null && `${formatNumber(unit.areaM2)} m²`,
+          describeUnitSize(unit),
           moveIn && `Fee ${formatMoney(moveIn.commonFee)}`,
           moveIn && `Deposit ${formatMoney(moveIn.deposit)}`,
         )}

@@ -1,4 +1,4 @@
-import { truncateText } from '@/lib/csv/truncate-text';
+import { truncateText } from '@/lib/utils/format-text';
 import type { CsvEncoding, CsvKind, DateOrder } from '@/types/csv';
 import type { SelectOption } from '@/types/presentation';
 

@@ -8,6 +8,7 @@ import { type Fact, FactList } from '@/components/ui/FactList';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { NotesCard } from '@/components/ui/NotesCard';
 import { Section } from '@/components/ui/Section';
+import { formatUnitName } from '@/components/units/unit-text';
 import { EQUIPMENT_CATEGORY_METADATA } from '@/lib/constants/equipment-metadata';
 import { useEquipmentDetail } from '@/lib/hooks/use-equipment';
 import { type MoneyFormatter, useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -27,7 +28,10 @@ export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }):
       {(equipment) => (
         <Screen
           title={equipment.name}
-          subtitle={joinDetails(equipment.buildingName, equipment.unitLabel && `Unit ${equipment.unitLabel}`)}
+          subtitle={joinDetails(
+            equipment.buildingName,
+            equipment.unitLabel && formatUnitName({ label: equipment.unitLabel }),
+          )}
           actions={
             <HeaderButton
               icon="pencil-outline"

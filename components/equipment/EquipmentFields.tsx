@@ -85,7 +85,7 @@ export function EquipmentFields({
         <TextField
           form={form}
           name="notes"
-          label="Note"
+          label="Notes"
           placeholder="Maker, model, where to find it…"
           multiline
         />

@@ -33,14 +33,17 @@ const BLANK_EQUIPMENT: FormValues<EquipmentInput> = {
 };
 
 export function NewEquipmentScreen({ buildingId }: { buildingId: string }): ReactElement {
-  const [savedCount, setSavedCount] = useState(0);
+  const [entry, setEntry] = useState({ savedCount: 0, defaultValues: BLANK_EQUIPMENT });
   return (
     <FormBoundary query={useBuilding(buildingId)} title="Add equipment" subject="this building">
       {(building) => (
         <NewEquipmentForm
-          key={savedCount}
+          key={entry.savedCount}
+          defaultValues={entry.defaultValues}
           building={building}
-          onAddAnother={() => setSavedCount(savedCount + 1)}
+          onAddAnother={({ category }) =>
+            setEntry({ savedCount: entry.savedCount + 1, defaultValues: { ...BLANK_EQUIPMENT, category } })
+          }
         />
       )}
     </FormBoundary>
@@ -60,14 +63,14 @@ export function EditEquipmentScreen({
   );
 }
 
-function NewEquipmentForm({
-  building,
-  onAddAnother,
-}: {
+type NewEquipmentFormProps = {
   building: Building;
-  onAddAnother: () => void;
-}): ReactElement {
-  const form = useEquipmentForm(BLANK_EQUIPMENT);
+  defaultValues: FormValues<EquipmentInput>;
+  onAddAnother: (savedInput: EquipmentInput) => void;
+};
+
+function NewEquipmentForm({ building, defaultValues, onAddAnother }: NewEquipmentFormProps): ReactElement {
+  const form = useEquipmentForm(defaultValues);
   const createEquipment = useCreateEquipment(building.id);
 
   async function handleSave(input: EquipmentInput, navigate?: () => void): Promise<void> {
@@ -81,7 +84,10 @@ function NewEquipmentForm({
       title="Add equipment"
       subtitle={building.name}
       onSave={handleSave}
-      secondaryAction={{ label: 'Save and add another', onSave: (input) => handleSave(input, onAddAnother) }}
+      secondaryAction={{
+        label: 'Save and add another',
+        onSave: (input) => handleSave(input, () => onAddAnother(input)),
+      }}
     >
       <PresetSection form={form} />
       <EquipmentFields form={form} buildingId={building.id} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GlossaryHelpButton } from '@/components/glossary/GlossaryHelpButton';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -9,7 +10,7 @@ import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatCount } from '@/lib/utils/format-number';
-import { buildEntityOptions, buildEnumOptions } from '@/lib/utils/select-options';
+import { buildBuildingOptions, buildEnumOptions } from '@/lib/utils/select-options';
 import type { Building } from '@/types/building';
 import { EVENT_TYPES, type EventFilter, type EventTotals } from '@/types/event';
 
@@ -38,7 +39,7 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
           <SelectChip
             label="Building"
             unfilteredLabel="All buildings"
-            options={buildEntityOptions(buildings)}
+            options={buildBuildingOptions(buildings)}
             value={filter.buildingId}
             onChange={(buildingId) => updateCriteria({ buildingId })}
           />
@@ -68,9 +69,12 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
             <AppText variant="secondary" tone="neutral">
               {formatCount(totals.eventCount, 'record')}
             </AppText>
-            <AppText variant="secondary" tone="neutral">
-              Spent <AppText variant="label">{formatMoney(totals.totalSpent)}</AppText>
-            </AppText>
+            <View style={[layoutStyles.row, layoutStyles.shrink]}>
+              <AppText variant="secondary" tone="neutral" style={layoutStyles.shrink}>
+                Spent <AppText variant="label">{formatMoney(totals.totalSpent)}</AppText>
+              </AppText>
+              <GlossaryHelpButton termId="spending" figureLabel="Spent" />
+            </View>
           </>
         )}
       </View>

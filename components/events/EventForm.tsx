@@ -5,7 +5,6 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormSection } from '@/components/form/FormSection';
 import { MoneyField } from '@/components/form/MoneyField';
-import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import {
@@ -16,15 +15,16 @@ import {
   useFieldValue,
 } from '@/components/form/use-entity-form';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import { COST_CATEGORY_METADATA, EVENT_STATUS_METADATA } from '@/lib/constants/event-metadata';
+import { COST_CATEGORY_METADATA } from '@/lib/constants/event-metadata';
 import { getDefaultCostCategory } from '@/lib/domain/event-rules';
 import { useDeleteEvent, useSaveEvent } from '@/lib/hooks/use-events';
-import { buildEntityOptions, buildEnumOptions } from '@/lib/utils/select-options';
+import { buildBuildingOptions, buildEnumOptions } from '@/lib/utils/select-options';
 import { eventInputSchema } from '@/lib/validations/event';
 import type { Building } from '@/types/building';
-import { type BuildingEvent, COST_CATEGORIES, EVENT_STATUSES, type EventInput } from '@/types/event';
+import { type BuildingEvent, COST_CATEGORIES, type EventInput } from '@/types/event';
 
 import { CounterpartField } from './CounterpartField';
+import { EventStatusField } from './EventStatusField';
 import { EventSubjectFields } from './EventSubjectFields';
 import { EventTypeField } from './EventTypeField';
 
@@ -42,7 +42,6 @@ const FIELD_ORDER = [
   'counterpart',
   'notes',
 ] as const;
-const STATUS_OPTIONS = buildEnumOptions(EVENT_STATUSES, EVENT_STATUS_METADATA);
 const COST_CATEGORY_OPTIONS = buildEnumOptions(COST_CATEGORIES, COST_CATEGORY_METADATA);
 
 type EventFormProps = {
@@ -110,7 +109,7 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
           name="buildingId"
           label="Building"
           isRequired
-          options={buildEntityOptions(buildings)}
+          options={buildBuildingOptions(buildings)}
           onValueChange={clearBuildingReferences}
         />
         <TextField form={form} name="title" label="Title" isRequired />
@@ -120,7 +119,7 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
           <MoneyField form={form} name="cost" label="Cost" />
         </FieldRow>
         <CostCategoryField form={form} />
-        <SegmentedField form={form} name="status" label="Status" options={STATUS_OPTIONS} />
+        <EventStatusField form={form} isNewEvent={!event} />
       </FormSection>
       <FormSection>
         {!hasInitialEquipment && <EventSubjectFields form={form} />}

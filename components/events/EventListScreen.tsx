@@ -1,12 +1,10 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 
-import { NoBuildingsMessage } from '@/components/buildings/NoBuildingsMessage';
 import { openEventImport } from '@/components/csv-import/import-routes';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryFallback } from '@/components/screen/QueryFallback';
-import { AppButton } from '@/components/ui/AppButton';
 import { CardSegment } from '@/components/ui/AppCard';
-import { EmptyMessage, NoMatchesMessage } from '@/components/ui/EmptyMessage';
+import { NoMatchesMessage } from '@/components/ui/EmptyMessage';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { useBuildings } from '@/lib/hooks/use-buildings';
@@ -18,6 +16,7 @@ import { openNewEventForm } from './event-routes';
 import { EventFilterBar } from './EventFilterBar';
 import { EventListMenu } from './EventListMenu';
 import { EventRow } from './EventRow';
+import { NoEventsMessage } from './NoEventsMessage';
 import { buildTimelineItems, type TimelineItem } from './timeline-items';
 import { useEventFilter } from './use-event-filter';
 
@@ -33,17 +32,19 @@ const getItemType = ({ kind }: TimelineItem): string => kind;
 
 export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenProps): ReactElement {
   const { data: buildings = [], isSuccess: areBuildingsLoaded } = useBuildings();
+  const hasBuildings = buildings.length > 0 || !areBuildingsLoaded;
   const filterState = useEventFilter(scope, buildings);
   const { filter, hasCriteria, clearCriteria } = filterState;
   // The totals are requested after the first page, so their full scan does not delay it.
   const query = useEventPages(filter);
   const { data: totals } = useEventTotals(filter);
-  const events = query.isError ? undefined : query.data;
+  const events = query.isError ? undefined : query.data?.events;
+  const searchQuery = query.data?.searchQuery;
   const items = useMemo(() => buildTimelineItems(events ?? []), [events]);
   // Placeholder data belongs to the previous criteria, so it does not show that the scope is empty.
-  const isFiltered = hasCriteria || query.isPlaceholderData;
+  const isFiltered = hasBuildings && (hasCriteria || query.isPlaceholderData);
   const hasControls = items.length > 0 || isFiltered;
-  const { searchQuery, buildingId, unitId, equipmentId } = filter;
+  const { buildingId, unitId, equipmentId } = filter;
   const isBuildingHidden = scope.buildingId !== undefined;
   const addEvent = (): void => openNewEventForm({ buildingId, unitId, equipmentId });
 
@@ -67,29 +68,12 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
   function renderEmptyContent(): ReactElement {
     if (!query.isSuccess) return <QueryFallback query={query} subject="your records" />;
     if (isFiltered) return <NoMatchesMessage onClearFilters={clearCriteria} />;
-    if (areBuildingsLoaded && buildings.length === 0) {
-      return (
-        <NoBuildingsMessage
-          icon="notebook-outline"
-          title="No records yet"
-          message="Add a building first. Its repairs, calls and move-ins will appear here."
-        />
-      );
-    }
     return (
-      <EmptyMessage
-        icon="notebook-outline"
-        title="No records yet"
-        message="Log repairs, inspections and calls as they happen, and find them again years later."
-      >
-        <AppButton label="Add record" icon="plus" onPress={addEvent} />
-        <AppButton
-          label="Import records"
-          icon="table-arrow-down"
-          variant="tonal"
-          onPress={() => openEventImport(buildingId)}
-        />
-      </EmptyMessage>
+      <NoEventsMessage
+        hasBuildings={hasBuildings}
+        onAddEvent={addEvent}
+        onImportEvents={() => openEventImport(buildingId)}
+      />
     );
   }
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HighlightedText, SearchExcerpt } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
+import { EVENT_STATUS_METADATA, EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { splitSearchTerms } from '@/lib/domain/search-text';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { useToday } from '@/lib/hooks/use-today';
@@ -75,6 +75,6 @@ function getStatusBadge(
   { status, date }: EventListItem,
   today: IsoDate,
 ): { label: string; tone: Tone } | null {
-  if (status === 'open') return { label: 'Open', tone: 'warning' };
+  if (status === 'open') return EVENT_STATUS_METADATA.open;
   return date > today ? { label: 'Scheduled', tone: 'info' } : null;
 }

@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GlossaryHelpButton } from '@/components/glossary/GlossaryHelpButton';
 import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/lib/theme/layout-styles';
+import type { FigureTermId } from '@/types/glossary';
 
 type FieldFrameProps = {
   label: string;
   isRequired?: boolean;
+  termId?: FigureTermId;
   hint?: string;
   errorMessage?: string;
   containerRef?: Ref<View>;
@@ -16,6 +20,7 @@ type FieldFrameProps = {
 export function FieldFrame({
   label,
   isRequired,
+  termId,
   hint,
   errorMessage,
   containerRef,
@@ -23,14 +28,17 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
   return (
     <View ref={containerRef} collapsable={false} style={styles.field}>
-      <AppText variant="label">
-        {label}
-        {isRequired && (
-          <AppText variant="label" tone="danger">
-            {'\u00a0*'}
-          </AppText>
-        )}
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText variant="label" style={layoutStyles.shrink}>
+          {label}
+          {isRequired && (
+            <AppText variant="label" tone="danger">
+              {'\u00a0*'}
+            </AppText>
+          )}
+        </AppText>
+        {termId && <GlossaryHelpButton termId={termId} figureLabel={label} />}
+      </View>
       {children}
       {errorMessage !== undefined && (
         <AppText variant="secondary" tone="danger" role="alert">
@@ -46,4 +54,7 @@ export function FieldFrame({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

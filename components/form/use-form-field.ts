@@ -2,6 +2,8 @@ import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 
+import type { FigureTermId } from '@/types/glossary';
+
 import type { FieldRefs } from './field-registry';
 import type { EntityForm, FieldName } from './use-entity-form';
 
@@ -10,6 +12,8 @@ export type FieldProps<Input> = {
   name: FieldName<Input>;
   label: string;
   isRequired?: boolean;
+  /** Adds a button beside the label that opens this glossary entry. */
+  termId?: FigureTermId;
   /** Explanatory text under the field. An error replaces it. */
   hint?: string;
 };

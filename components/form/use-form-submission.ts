@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 

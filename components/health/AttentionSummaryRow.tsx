@@ -18,7 +18,7 @@ export function AttentionSummaryRow({ attention }: { attention: AttentionSummary
         icon="alert"
         tone="warning"
         title={formatCount(totalCount, 'thing needs attention', 'things need attention')}
-        subtitle={bindNumbersToWords(
+        subtitle={insertNonBreakingSpaces(
           joinDetails(
             overdueCount > 0 && `${overdueCount} overdue`,
             dueSoonCount > 0 && `${dueSoonCount} due soon`,
@@ -35,6 +35,6 @@ export function AttentionSummaryRow({ attention }: { attention: AttentionSummary
 }
 
 /** Prevents a line break between each count and the word after it. */
-function bindNumbersToWords(text: string): string {
+function insertNonBreakingSpaces(text: string): string {
   return text.replace(/(\d) /g, '$1\u00a0');
 }

@@ -38,7 +38,7 @@ export function CategorySpendingSection(props: SpendingSectionProps): ReactEleme
     .sort((first, second) => second.amount - first.amount);
   const maxAmount = Math.max(...categories.flatMap(({ amount, previousAmount }) => [amount, previousAmount]));
   return (
-    <Section title="Spending">
+    <Section title="Spending" termId="spending">
       <DividedCard>
         <ValueRow
           icon="cash-multiple"

@@ -11,7 +11,7 @@ import { useYearlySummary } from '@/lib/hooks/use-reports';
 import { useToday } from '@/lib/hooks/use-today';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { addMonthsToDate, getYear } from '@/lib/utils/dates';
-import { buildEntityOptions } from '@/lib/utils/select-options';
+import { buildBuildingOptions } from '@/lib/utils/select-options';
 import type { YearlySummary } from '@/types/report';
 
 import { CategorySpendingSection, MonthlySpendingSection } from './SpendingSections';
@@ -43,7 +43,7 @@ export function YearlySummaryScreen({
               label="Building"
               unfilteredLabel="All buildings"
               valueLabel={summary.selectedBuilding?.name ?? 'All buildings'}
-              options={buildEntityOptions(summary.buildings)}
+              options={buildBuildingOptions(summary.buildings)}
               value={summary.selectedBuilding?.id}
               onChange={setBuildingId}
             />

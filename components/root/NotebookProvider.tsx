@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { RepositoryContext, useOpenRepository } from '@/lib/hooks/use-repository';
+import { RepositoryInstanceContext, useOpenRepository } from '@/lib/hooks/use-repository';
 import { SettingsContext, useSettingsQuery } from '@/lib/hooks/use-settings';
 import { TodayContext, useClockDate } from '@/lib/hooks/use-today';
 
@@ -15,9 +15,9 @@ export function NotebookProvider({ children }: { children: ReactNode }): ReactEl
   if (!areFontsReady) return null;
   if (!repository) return error && <FatalErrorScreen error={error} retry={refetch} />;
   return (
-    <RepositoryContext value={repository}>
+    <RepositoryInstanceContext value={repository}>
       <SettingsProvider>{children}</SettingsProvider>
-    </RepositoryContext>
+    </RepositoryInstanceContext>
   );
 }
 

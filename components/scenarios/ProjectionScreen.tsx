@@ -78,6 +78,7 @@ function Projection({
               form={form}
               name="annualRentDeclinePct"
               label="Yearly rent decline"
+              termId="rent-decline"
               suffix="%"
               maxFractionDigits={3}
             />
@@ -98,7 +99,7 @@ function Projection({
       }
       entries={buildSectionEntries({
         key: 'years',
-        heading: <Section title="Each year" />,
+        heading: <Section title="Each year" termId="principal" />,
         items: years,
         renderItem: (year) => (
           <ProjectedYearRow year={year} calendarYear={firstCalendarYear + year.yearNumber - 1} />

@@ -15,8 +15,8 @@ type ProjectionProps = { years: readonly ProjectedYear[]; firstCalendarYear: num
 
 export function ShortfallCard({ years, firstCalendarYear }: ProjectionProps): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const shortYear = years.find(({ cashFlow }) => cashFlow < 0);
-  if (!shortYear) {
+  const firstDeficitYear = years.find(({ cashFlow }) => cashFlow < 0);
+  if (!firstDeficitYear) {
     return (
       <AttentionCard tone="success">
         <RowContent
@@ -28,7 +28,7 @@ export function ShortfallCard({ years, firstCalendarYear }: ProjectionProps): Re
       </AttentionCard>
     );
   }
-  const { yearNumber, cashFlow, cumulativeCashFlow } = shortYear;
+  const { yearNumber, cashFlow, cumulativeCashFlow } = firstDeficitYear;
   return (
     <AttentionCard tone="danger">
       <RowContent
@@ -57,11 +57,11 @@ export function ProjectionCharts({ years, firstCalendarYear }: ProjectionProps):
   return (
     <>
       <ChartCard
-        label="Cash flow"
+        label="Cumulative cash flow"
         termId="cumulative-cash-flow"
         value={formatMoney(totalCashFlow)}
         tone={getAmountTone(totalCashFlow)}
-        caption={`Cumulative over ${years.length} years`}
+        caption={`Over ${years.length} years`}
       >
         <AppBarChart
           points={cashFlowPoints}

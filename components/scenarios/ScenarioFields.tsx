@@ -28,12 +28,15 @@ export function ScenarioFields({
           form={form}
           name="annualRentFull"
           label="Annual rent when full"
+          termId="annual-rent-full"
+          isRequired
           hint="Rent and common fees with every unit let."
         />
         <NumberField
           form={form}
           name="vacancyRatePct"
           label="Vacancy rate"
+          isRequired
           suffix="%"
           maxFractionDigits={3}
         />
@@ -42,6 +45,7 @@ export function ScenarioFields({
             form={form}
             name="annualOpex"
             label="Annual operating expenses"
+            isRequired
             hint="Repairs, taxes, insurance and management."
           />
           {lastYearSpending > 0 && (
@@ -56,7 +60,7 @@ export function ScenarioFields({
         </View>
       </FormSection>
       <FormSection title="Purchase" icon="home-outline">
-        <MoneyField form={form} name="price" label="Price" />
+        <MoneyField form={form} name="price" label="Price" isRequired />
         <MoneyField
           form={form}
           name="costs"
@@ -66,10 +70,17 @@ export function ScenarioFields({
         />
       </FormSection>
       <FormSection title="Loan" icon="bank-outline">
-        <MoneyField form={form} name="loanAmount" label="Loan amount" />
+        <MoneyField form={form} name="loanAmount" label="Loan amount" blankValue={0} />
         <FieldRow>
-          <NumberField form={form} name="interestPct" label="Interest" suffix="%" maxFractionDigits={3} />
-          <NumberField form={form} name="termYears" label="Term" suffix="years" />
+          <NumberField
+            form={form}
+            name="interestPct"
+            label="Interest"
+            isRequired
+            suffix="%"
+            maxFractionDigits={3}
+          />
+          <NumberField form={form} name="termYears" label="Term" isRequired suffix="years" />
         </FieldRow>
       </FormSection>
     </>

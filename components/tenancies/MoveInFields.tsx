@@ -34,14 +34,14 @@ export function MoveInFields({ form }: { form: EntityForm<MoveInInput> }): React
   return (
     <>
       <FormSection>
-        <DateField form={form} name="startDate" label="Start date" isRequired />
+        <DateField form={form} name="startDate" label="Move-in date" isRequired />
         <MoneyField form={form} name="rent" label="Monthly rent" isRequired />
         <FieldRow>
           <MoneyField form={form} name="commonFee" label="Common fee" blankValue={0} />
           <MoneyField form={form} name="deposit" label="Deposit" blankValue={0} />
         </FieldRow>
         <TextField form={form} name="tenantName" label="Tenant name" autoCapitalize="words" />
-        <TextField form={form} name="notes" label="Note" multiline />
+        <TextField form={form} name="notes" label="Notes" multiline />
       </FormSection>
       <FormSection>
         <DateField

@@ -72,14 +72,14 @@ function MoveOutForm({ detail }: { detail: TenancyDetail }): ReactElement {
         <DateField
           form={form}
           name="endDate"
-          label="End date"
+          label="Move-out date"
           isRequired
           hint="The tenant's last day. The unit is vacant from the next."
         />
         <TextField
           form={form}
           name="moveOutReason"
-          label="Reason"
+          label="Reason for leaving"
           placeholder="Job transfer, bought a home…"
         />
       </FormSection>

@@ -84,7 +84,7 @@ function RentChangeForm({
             accessibilityLabel="Delete rent change"
             title="Delete this rent change?"
             describeEffect={() =>
-              `This deletes 1 record, and the rent stays at ${formatMoney(rentChange.oldRent)}.`
+              `This deletes 1 record. The earlier rent of ${formatMoney(rentChange.oldRent)} then runs until the next change, if there is one.`
             }
             onConfirm={() => handleDelete(rentChange.id)}
           />

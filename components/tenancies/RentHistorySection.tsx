@@ -21,7 +21,7 @@ export function RentHistorySection({ histories }: { histories: readonly TenancyH
   ]);
   const { visibleItems, expandButton } = useCollapsedItems(rows, 'rents');
   return (
-    <Section title="Rent history">
+    <Section title="Rent history" termId="rent-change">
       <DividedCard>
         {visibleItems}
         {expandButton}

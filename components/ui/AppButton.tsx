@@ -18,8 +18,6 @@ type AppButtonProps = {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
-  /** Overrides `label` for screen readers when several buttons have the same label. */
-  accessibilityLabel?: string;
   isBusy?: boolean;
 };
 
@@ -28,13 +26,12 @@ export function AppButton({
   onPress,
   variant = 'filled',
   icon,
-  accessibilityLabel = label,
   isBusy = false,
 }: AppButtonProps): ReactElement {
   const { color, backgroundColor, borderColor = backgroundColor } = getButtonColors(useTheme(), variant);
   return (
     <ScalePressable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-busy={isBusy}
       onPress={onPress}
       style={[styles.button, { backgroundColor, borderColor }]}

@@ -7,10 +7,10 @@ import type { IconName } from '@/types/presentation';
 import { RowContent } from './ListRow';
 import { ScalePressable } from './ScalePressable';
 
-type DashedAddCardProps = { title: string; message: string; onPress: () => void; icon?: IconName };
+type DashedAddCardProps = { title: string; message: string; onPress: () => void; icon: IconName };
 
 /** The empty state of a section, or the last item of a list. */
-export function DashedAddCard({ title, message, onPress, icon = 'plus' }: DashedAddCardProps): ReactElement {
+export function DashedAddCard({ title, message, onPress, icon }: DashedAddCardProps): ReactElement {
   const styles = useStyles();
   return (
     <ScalePressable

@@ -44,7 +44,7 @@ export function MenuButton({ title, items }: MenuProps): ReactElement {
   );
 }
 
-export function MenuRow({ label, description, icon, isDestructive, onPress }: MenuItem): ReactElement {
+function MenuRow({ label, description, icon, isDestructive, onPress }: MenuItem): ReactElement {
   const tone = isDestructive ? 'danger' : undefined;
   return (
     <ListRow

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { GlossaryHelpButton } from '@/components/glossary/GlossaryHelpButton';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { createThemedStyles } from '@/lib/theme/theme-context';
 import { RADII, SPACING } from '@/lib/theme/tokens';
+import type { FigureTermId } from '@/types/glossary';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -17,12 +19,21 @@ type SectionProps = {
   title: string;
   /** A count or short qualifier beside the title. */
   detail?: string;
+  /** Adds a button beside the title that opens this glossary entry. */
+  termId?: FigureTermId;
   seeAllAction?: SectionAction;
   addAction?: SectionAction;
   children?: ReactNode;
 };
 
-export function Section({ title, detail, seeAllAction, addAction, children }: SectionProps): ReactElement {
+export function Section({
+  title,
+  detail,
+  termId,
+  seeAllAction,
+  addAction,
+  children,
+}: SectionProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.section}>
@@ -38,6 +49,11 @@ export function Section({ title, detail, seeAllAction, addAction, children }: Se
           )}
         </View>
         <View style={layoutStyles.wrapRow}>
+          {termId && (
+            <View style={styles.helpButton}>
+              <GlossaryHelpButton termId={termId} figureLabel={title} />
+            </View>
+          )}
           {seeAllAction && <TextButton label="See all" {...seeAllAction} />}
           {addAction && (
             <ScalePressable {...addAction}>
@@ -67,6 +83,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingVertical: 6,
     columnGap: SPACING.inline,
   },
+  helpButton: { paddingRight: SPACING.card },
   addButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { joinDetails } from '@/lib/utils/format-text';
 import { AppText } from './AppText';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type ValueRowProps = Pick<ListRowProps, 'icon' | 'tone' | 'endIcon' | 'onPress' | 'children'> & {
+type ValueRowProps = Pick<ListRowProps, 'icon' | 'tone' | 'endIcon' | 'onPress'> & {
   title: string;
   subtitle?: string;
   value?: string;

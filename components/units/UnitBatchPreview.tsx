@@ -7,6 +7,8 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { createThemedStyles } from '@/lib/theme/theme-context';
 import { RADII } from '@/lib/theme/tokens';
 
+import { formatUnitName } from './unit-text';
+
 type UnitBatchPreviewProps = {
   labelsByFloor: readonly string[][];
   excludedLabels: readonly string[];
@@ -33,7 +35,7 @@ export function UnitBatchPreview({
                 key={label}
                 role="checkbox"
                 aria-checked={isIncluded}
-                accessibilityLabel={`Unit ${label}`}
+                accessibilityLabel={formatUnitName({ label })}
                 onPress={() => onToggleLabel(label)}
                 style={[styles.tile, isIncluded ? styles.included : styles.excluded]}
               >

@@ -3,7 +3,7 @@ import { formatNumber } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { Building } from '@/types/building';
 import type { UnitSummary } from '@/types/occupancy';
-import type { Unit } from '@/types/unit';
+import type { Unit, UnitInput } from '@/types/unit';
 
 export function formatUnitName({ label }: Pick<Unit, 'label'>): string {
   return `Unit ${label}`;
@@ -13,7 +13,7 @@ export function formatUnitLocation({ building, unit }: { building: Building; uni
   return joinDetails(building.name, formatUnitName(unit));
 }
 
-export function describeUnitSize({ layout, areaM2 }: Unit): string {
+export function describeUnitSize({ layout, areaM2 }: UnitInput): string {
   return joinDetails(layout, areaM2 !== null && `${formatNumber(areaM2)} m²`);
 }
 

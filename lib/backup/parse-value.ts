@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { appendWithinLength } from '@/lib/utils/format-text';
+import { truncateText } from '@/lib/utils/format-text';
 
 import type { BackupError } from './backup-error';
 
@@ -39,7 +39,5 @@ function describeExpectedValue(issue: z.core.$ZodRawIssue): string {
 
 function quoteValue(value: unknown): string {
   if (typeof value === 'object') return Array.isArray(value) ? '[…]' : '{…}';
-  if (typeof value !== 'string') return String(value);
-  if (value.length <= MAX_QUOTED_LENGTH) return `“${value}”`;
-  return `“${appendWithinLength(value, '…', MAX_QUOTED_LENGTH)}”`;
+  return typeof value === 'string' ? `“${truncateText(value, MAX_QUOTED_LENGTH)}”` : String(value);
 }

@@ -1,4 +1,5 @@
 import { areTenanciesOverlapping, isTenancyActive } from '@/lib/domain/tenancy';
+import { describePeriod } from '@/lib/domain/tenancy-rules';
 import { compareStrings } from '@/lib/utils/collections';
 import { formatDate } from '@/lib/utils/format-date';
 import type { RentChange, Tenancy } from '@/types/tenancy';
@@ -56,8 +57,4 @@ export function assertValidRentChanges(
     }
     tenancyDateKeys.add(key);
   });
-}
-
-function describePeriod({ startDate, endDate }: Tenancy): string {
-  return `from ${formatDate(startDate)} ${endDate === null ? 'onward' : `to ${formatDate(endDate)}`}`;
 }

@@ -11,9 +11,9 @@ export const EVENT_TYPE_METADATA: Record<EventType, EnumMetadata> = {
   other: { label: 'Other', icon: 'note-text', tone: 'neutral' },
 };
 
-export const EVENT_STATUS_METADATA: Record<EventStatus, { label: string }> = {
-  done: { label: 'Done' },
-  open: { label: 'Open' },
+export const EVENT_STATUS_METADATA: Record<EventStatus, Omit<EnumMetadata, 'icon'>> = {
+  done: { label: 'Done', tone: 'success' },
+  open: { label: 'Open', tone: 'warning' },
 };
 
 export const COST_CATEGORY_METADATA: Record<CostCategory, EnumMetadata> = {

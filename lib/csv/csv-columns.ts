@@ -14,7 +14,9 @@ const MONEY_UNITS = [
   { pattern: /円/, multiplier: 1 },
 ];
 // Japanese sheets state the unit of all their amounts above the table: （単位：千円）.
-const SHEET_UNIT_PATTERN = /単位\W{0,3}(?:百万|万|千)円/;
+const SHEET_UNIT_PATTERN = /(?:単位\W{0,3}|\()(?:百万|万|千)円|\bin (?:thousand|million)s/;
+// Among headers that differ only by a qualifier: 金額(税込) over 金額(税抜), 面積(㎡) over 面積(坪).
+const PREFERRED_QUALIFIER_PATTERN = /税込|\bincl|m2/;
 
 /** Returns the form in which headers and keywords are compared: no case, width, punctuation or unit. */
 export function normalizeKeyword(text: string): string {
@@ -30,7 +32,12 @@ export function matchHeaders(headers: readonly string[], format: CsvFormat): Map
   const fieldByIndex = new Map<number, CsvField>();
   for (const { field, label, aliases = [] } of format.fields) {
     const keyword = [label, ...aliases].map(normalizeKeyword).find((name) => keywords.includes(name));
-    if (keyword !== undefined) fieldByIndex.set(keywords.indexOf(keyword), field);
+    if (keyword === undefined) continue;
+    const preferredIndex = headers.findIndex(
+      (header, index) =>
+        keywords[index] === keyword && PREFERRED_QUALIFIER_PATTERN.test(normalizeSearchText(header)),
+    );
+    fieldByIndex.set(preferredIndex === -1 ? keywords.indexOf(keyword) : preferredIndex, field);
   }
   return fieldByIndex;
 }

@@ -62,17 +62,17 @@ export const CSV_FORMATS: Record<CsvKind, CsvFormat> = {
     fields: [
       BUILDING_FIELD,
       { field: 'label', label: 'Unit', aliases: UNIT_ALIASES, isRequired: true },
-      { field: 'layout', label: 'Layout', aliases: ['間取り', '間取'] },
+      { field: 'layout', label: 'Layout', aliases: ['Floor plan', '間取り', '間取'] },
       { field: 'areaM2', label: 'Area', aliases: ['面積', '専有面積'] },
       {
         field: 'tenantName',
         label: 'Tenant',
-        aliases: ['Tenant name', '入居者', '入居者名', '契約者', '契約者名'],
+        aliases: ['Tenant name', '入居者', '入居者名', '契約者', '契約者名', '賃借人', '氏名'],
       },
       {
         field: 'startDate',
         label: 'Move-in date',
-        aliases: ['Move-in', '入居日', '契約開始日'],
+        aliases: ['Move-in', 'Start date', 'Lease start', '入居日', '入居年月日', '契約開始日'],
         valueType: 'date',
       },
       {

@@ -23,13 +23,13 @@ export function createNameLookup<Item>(
     name === null ? [] : (itemsByName.get(name) ?? itemsByNormalizedName.get(normalize(name)) ?? []);
 }
 
-/** Like `createNameLookup`, and also treats 101, 101号室 and "Room 101" as one label. */
+/** Like `normalizeName`, and also treats 101, 101号室 and "Room 101" as one label. */
+export function normalizeUnitName(label: string): string {
+  return normalizeName(label).replace(UNIT_AFFIX_PATTERN, '');
+}
+
 export function createUnitLookup(units: readonly Unit[]): NameLookup<Unit> {
-  return createNameLookup(
-    units,
-    ({ label }) => label,
-    (label) => normalizeName(label).replace(UNIT_AFFIX_PATTERN, ''),
-  );
+  return createNameLookup(units, ({ label }) => label, normalizeUnitName);
 }
 
 /** Returns the only element of `matches`, or null if there are none or several. */

@@ -6,6 +6,7 @@ import {
 import { MAX_NAME_LENGTH } from '@/lib/constants/limits';
 import { assertDatesWithinLimit } from '@/lib/domain/date-limit';
 import { isTenancyEventType } from '@/lib/domain/tenancy';
+import { truncateText } from '@/lib/utils/format-text';
 import { buildEnumOptions } from '@/lib/utils/select-options';
 import { eventInputSchema } from '@/lib/validations/event';
 import { parseInput } from '@/lib/validations/parse-input';
@@ -25,7 +26,6 @@ import {
 import { CSV_FORMATS } from './csv-formats';
 import { appendToNotes } from './event-notes';
 import { readCsv } from './read-csv';
-import { truncateText } from './truncate-text';
 
 const TYPE_OPTIONS = buildEnumOptions(EVENT_TYPES, EVENT_TYPE_METADATA);
 const STATUS_OPTIONS = buildEnumOptions(EVENT_STATUSES, EVENT_STATUS_METADATA);

@@ -13,11 +13,17 @@ import type { Unit } from '@/types/unit';
 
 import { assignBuildings } from './assign-buildings';
 import { CSV_FORMATS, getFieldLabel } from './csv-formats';
-import { appendToNotes } from './event-notes';
-import { createNameLookup, createUnitLookup, getUniqueMatch, type NameLookup } from './name-lookup';
+import { appendToNotes, readNoteValue } from './event-notes';
+import {
+  createNameLookup,
+  createUnitLookup,
+  getUniqueMatch,
+  type NameLookup,
+  normalizeUnitName,
+} from './name-lookup';
 
 /** The properties that make a row the duplicate of a stored event. */
-export type EventIdentity = Pick<EventInput, 'buildingId' | 'unitId' | 'date' | 'title' | 'cost'>;
+export type EventIdentity = Pick<EventInput, 'buildingId' | 'unitId' | 'date' | 'title' | 'cost' | 'notes'>;
 
 type ResolvedRows = Pick<ImportPlan, 'errors' | 'buildingAssignments'> & { plannedEvents: PlannedEvent[] };
 type BuildingScope = {
@@ -63,10 +69,24 @@ export function separateDuplicates(
   const newRows: PlannedEvent[] = [];
   const duplicateRows: PlannedEvent[] = [];
   for (const row of plannedEvents) {
-    const storedEvent = unmatchedEvents.get(buildIdentityKey(row.event))?.pop();
+    const storedEvent =
+      unmatchedEvents.get(buildIdentityKey(row.event))?.pop() ?? takeEventWithUnitNote(row, unmatchedEvents);
     (storedEvent ? duplicateRows : newRows).push(row);
   }
   return { newRows, duplicateRows };
+}
+
+/** Removes and returns the event that the same row created in an import before its unit existed. */
+function takeEventWithUnitNote(
+  { event, unitLabel }: PlannedEvent,
+  unmatchedEvents: Map<string, EventIdentity[]>,
+): EventIdentity | undefined {
+  if (unitLabel === null) return undefined;
+  const candidates = unmatchedEvents.get(buildIdentityKey({ ...event, unitId: null })) ?? [];
+  const index = candidates.findIndex(
+    ({ notes }) => normalizeUnitName(readNoteValue(notes, 'Unit')) === normalizeUnitName(unitLabel),
+  );
+  return index === -1 ? undefined : candidates.splice(index, 1)[0];
 }
 
 function buildIdentityKey({ buildingId, unitId, date, title, cost }: EventIdentity): string {

@@ -1,13 +1,13 @@
 import { RuleViolationError } from '@/lib/domain/rule-violation';
 import { buildLinkedEvents } from '@/lib/domain/tenancy-events';
-import { assertValidUnitSet, normalizeUnitLabel } from '@/lib/domain/unit-rules';
+import { assertValidUnitSet } from '@/lib/domain/unit-rules';
 import type { Building } from '@/types/building';
 import type { CsvRowError, RentRollCsvRow } from '@/types/csv';
 import type { ImportPlan } from '@/types/csv-import';
 import type { NotebookData } from '@/types/notebook';
 import type { Unit, UnitInput } from '@/types/unit';
 
-import { createUnitLookup, normalizeName } from './name-lookup';
+import { createUnitLookup, normalizeName, normalizeUnitName } from './name-lookup';
 
 export function planRentRollImport(
   rows: readonly RentRollCsvRow[],
@@ -25,7 +25,7 @@ export function planRentRollImport(
   for (const row of rows) {
     const { rowNumber, unit } = row;
     const buildingName = row.buildingName ?? '';
-    const earlierRowNumber = rowNumberByLabel.get(normalizeUnitLabel(unit.label));
+    const earlierRowNumber = rowNumberByLabel.get(normalizeUnitName(unit.label));
     if (buildingNames.size > 1 && normalizeName(buildingName) !== normalizeName(building.name)) {
       const message = `This file lists several buildings. Only the rows of ${building.name} are imported here.`;
       errors.push({ code: 'invalidRow', rowNumber, column: 'Building', value: buildingName, message });
@@ -33,7 +33,7 @@ export function planRentRollImport(
       const message = `Row ${earlierRowNumber} has the same unit. Keep one row for each unit.`;
       errors.push({ code: 'invalidRow', rowNumber, column: 'Unit', value: unit.label, message });
     } else {
-      rowNumberByLabel.set(normalizeUnitLabel(unit.label), rowNumber);
+      rowNumberByLabel.set(normalizeUnitName(unit.label), rowNumber);
       (findStoredUnits(unit.label).length > 0 ? duplicateRows : newRows).push(row);
     }
   }

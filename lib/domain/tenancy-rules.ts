@@ -68,7 +68,6 @@ export function listRentChangesAfter(
   return rentChanges.filter(({ effectiveDate }) => endDate !== null && effectiveDate > endDate);
 }
 
-function describePeriod({ startDate, endDate }: TenancyPeriod): string {
-  const end = endDate === null ? ', which has no move-out yet' : ` to ${formatDate(endDate)}`;
-  return `from ${formatDate(startDate)}${end}`;
+export function describePeriod({ startDate, endDate }: TenancyPeriod): string {
+  return `from ${formatDate(startDate)} ${endDate === null ? 'onward' : `to ${formatDate(endDate)}`}`;
 }

@@ -27,14 +27,20 @@ const PAGE_SIZE = 200;
 type PageRequest = { limit: number; cursor: EventCursor | null };
 const FIRST_PAGE_REQUEST: PageRequest = { limit: FIRST_PAGE_SIZE, cursor: null };
 
-export function useEventPages(filter: EventFilter): UseInfiniteQueryResult<EventListItem[]> {
+/** `searchQuery` is the one that `events` match, which lags behind the filter while a search loads. */
+type EventPage = { events: EventListItem[]; searchQuery: string | undefined };
+
+export function useEventPages(filter: EventFilter): UseInfiniteQueryResult<EventPage> {
   const repository = useRepository();
   return useInfiniteQuery({
     queryKey: ['eventPages', filter],
-    queryFn: ({ pageParam }) => repository.listEvents(filter, pageParam.limit, pageParam.cursor),
+    queryFn: async ({ pageParam }) => ({
+      events: await repository.listEvents(filter, pageParam.limit, pageParam.cursor),
+      searchQuery: filter.searchQuery,
+    }),
     initialPageParam: FIRST_PAGE_REQUEST,
     getNextPageParam(lastPage, _pages, { limit }): PageRequest | null {
-      const lastEventOfFullPage = lastPage[limit - 1];
+      const lastEventOfFullPage = lastPage.events[limit - 1];
       return lastEventOfFullPage ? { limit: PAGE_SIZE, cursor: lastEventOfFullPage } : null;
     },
     select: flattenPages,
@@ -50,8 +56,8 @@ export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void>
   await query.fetchNextPage({ cancelRefetch: false });
 }
 
-function flattenPages({ pages }: InfiniteData<EventListItem[], PageRequest>): EventListItem[] {
-  return pages.flat();
+function flattenPages({ pages }: InfiniteData<EventPage, PageRequest>): EventPage {
+  return { events: pages.flatMap(({ events }) => events), searchQuery: pages[0]?.searchQuery };
 }
 
 export function useEventTotals(filter: EventFilter): UseQueryResult<EventTotals> {

@@ -13,7 +13,8 @@ import { useServices } from '@/lib/services/services-context';
 import { createRequiredContext } from '@/lib/utils/required-context';
 import { showSuccessToast } from '@/lib/utils/toasts';
 
-export const [RepositoryContext, useRepository] = createRequiredContext<Repository>('RepositoryContext');
+export const [RepositoryInstanceContext, useRepository] =
+  createRequiredContext<Repository>('RepositoryInstanceContext');
 
 /** Opens the database once. `refetch` retries after a failure. */
 export function useOpenRepository(): UseQueryResult<Repository> {

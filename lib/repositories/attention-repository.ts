@@ -27,8 +27,8 @@ const SCHEDULE_ROWS_SQL = `SELECT buildingId, ownershipStatus, installedDate, la
 
 // A tenant is still leaving on the last day of the tenancy, and has already arrived on the first.
 const MOVES_SQL = `SELECT moves.*, label AS unitLabel, buildings.name AS buildingName FROM (
-    SELECT 'move_out' AS type, endDate AS date, id AS tenancyId, tenantName, unitId FROM tenancies WHERE endDate >= ?1
-    UNION ALL SELECT 'move_in', startDate, id, tenantName, unitId FROM tenancies WHERE startDate > ?1
+    SELECT 'move_out' AS type, endDate AS date, tenantName, unitId FROM tenancies WHERE endDate >= ?1
+    UNION ALL SELECT 'move_in', startDate, tenantName, unitId FROM tenancies WHERE startDate > ?1
   ) AS moves JOIN units ON units.id = unitId JOIN buildings ON buildings.id = buildingId
   WHERE ${IS_OWNED}`;
 

@@ -23,7 +23,7 @@ export type CsvRepository = {
 };
 
 // The parameter is a JSON array of [buildingId, date] pairs, each of which is one index lookup.
-const SAME_DAY_EVENTS_SQL = `SELECT buildingId, unitId, date, title, cost
+const SAME_DAY_EVENTS_SQL = `SELECT buildingId, unitId, date, title, cost, notes
   FROM (SELECT DISTINCT value ->> 0 AS rowBuildingId, value ->> 1 AS rowDate FROM json_each(?))
   CROSS JOIN events ON buildingId = rowBuildingId AND date = rowDate`;
 

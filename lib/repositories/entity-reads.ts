@@ -1,18 +1,9 @@
+import { TABLE_METADATA } from '@/lib/constants/table-metadata';
 import type { SqlDriver, SqlValue } from '@/lib/database/sql-driver';
 import { RuleViolationError } from '@/lib/domain/rule-violation';
 import type { EntityByTable, TableName } from '@/types/notebook';
 
 import { buildSelectList } from './table-columns';
-
-const ENTITY_LABELS: Record<TableName, string> = {
-  buildings: 'building',
-  units: 'unit',
-  tenancies: 'tenancy',
-  rentChanges: 'rent change',
-  equipment: 'equipment',
-  events: 'record',
-  scenarios: 'scenario',
-};
 
 /** Converts `isReplacement`, the only boolean column, from SQLite's 0 or 1. */
 export function decodeRow<Row extends object>(row: Row): Row {
@@ -52,7 +43,7 @@ export async function requireEntity<Table extends TableName>(
     rule: 'entityExists',
     field: `${table}.id`,
     value: id,
-    userMessage: `This ${ENTITY_LABELS[table]} is no longer in your notebook.`,
+    userMessage: `This ${TABLE_METADATA[table].singular} is no longer in your notebook.`,
   });
 }
 
@@ -68,7 +59,7 @@ export async function assertBelongsToBuilding(
     rule: 'sameBuilding',
     field: table === 'units' ? 'unitId' : 'equipmentId',
     value: id,
-    userMessage: `This ${ENTITY_LABELS[table]} belongs to another building.`,
+    userMessage: `This ${TABLE_METADATA[table].singular} belongs to another building.`,
   });
 }
 

@@ -16,3 +16,8 @@ export function capitalizeText(text: string): string {
 export function appendWithinLength(text: string, suffix: string, maxLength: number): string {
   return [...text].slice(0, maxLength - [...suffix].length).join('') + suffix;
 }
+
+/** Returns `text`, or its start and an ellipsis if it has more than `maxLength` code points. */
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].length > maxLength ? appendWithinLength(text, '…', maxLength) : text;
+}

@@ -6,8 +6,8 @@ const CURRENCY_PREFIX_PATTERN = /^(?:[¥\\$€£]|JPY) ?/i;
 const CURRENCY_SUFFIX_PATTERN = / ?(?:[円¥$€£]|yen|JPY|\.?-)$/i;
 const MAGNITUDE_PATTERN = /^(?:([^億万千]+)億)?(?:([^億万千]+)(千?)万)?(?:([^億万千]+)千)?([^億万千]+)?$/;
 const NUMBER_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.\d+)?$/;
-// 62.000 has a thousands separator in some locales, and 6万2 is colloquial for 62,000.
-const AMBIGUOUS_AMOUNT_PATTERN = /\.\d{3}$|[億万千] ?\d$/;
+// 62.000 has a thousands separator in some locales, and 6万2 and 1億2000 omit a magnitude colloquially.
+const AMBIGUOUS_AMOUNT_PATTERN = /\.\d{3}$|[万千] ?\d$|万 ?\d{2}$|億[^万]+$/;
 const MAX_NUMBER_TEXT_LENGTH = 64;
 
 /** Returns the non-negative integer amount in `text`, or null if `text` is invalid or ambiguous. */

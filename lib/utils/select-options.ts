@@ -1,3 +1,4 @@
+import type { Building } from '@/types/building';
 import type { IconName, SelectOption } from '@/types/presentation';
 
 export function buildEnumOptions<Value extends string>(
@@ -7,8 +8,11 @@ export function buildEnumOptions<Value extends string>(
   return values.map((value) => ({ value, label: metadata[value].label, icon: metadata[value].icon }));
 }
 
-export function buildEntityOptions(
-  entities: readonly { id: string; name: string }[],
-): SelectOption<string>[] {
-  return entities.map(({ id, name }) => ({ value: id, label: name }));
+/** The address distinguishes buildings that have the same name. */
+export function buildBuildingOptions(buildings: readonly Building[]): SelectOption<string>[] {
+  return buildings.map(({ id, name, address }) => ({
+    value: id,
+    label: name,
+    description: address ?? undefined,
+  }));
 }

@@ -51,3 +51,9 @@ test.each([
 ])('reports %s', (_cause, text, column) => {
   expect(parseRentRoll(text)).toMatchObject({ rows: [], errors: [{ rowNumber: 2, column }] });
 });
+
+test('prefers the area column in square metres to one in tsubo', () => {
+  expect(parseRentRoll('号室,面積(坪),面積(㎡),家賃\n101,7.71,25.5,60000').rows).toMatchObject([
+    { unit: { areaM2: 25.5 } },
+  ]);
+});

@@ -32,6 +32,8 @@ describe('format variants', () => {
       'a money unit in the header': 'Date;Title;金額(万円)\n2026-04-01;Pump, north;6.2\n2026-04-13;Keys;',
       'a money unit above the header':
         '（単位：千円）\nDate;Title;Cost\n2026-04-01;Pump, north;62\n2026-04-13;Keys;',
+      'a money unit in the title':
+        'Repairs (in thousands of yen)\nDate;Title;Cost\n2026-04-01;Pump, north;62\n2026-04-13;Keys;',
       'a money unit in both header and cell':
         'Date;Title;金額(千円)\n2026-04-01;Pump, north;6.2万\n2026-04-13;Keys;',
     }),

@@ -38,6 +38,15 @@ describe('importing records', () => {
     ).toBe(1);
   });
 
+  test('a row that was imported before its unit existed is a duplicate', async () => {
+    const { repository } = await createInMemoryRepository({ buildings: [buildBuilding()] });
+    const request = buildEventRequest('Date,Title,Unit\n2026-04-01,Tap,101号室');
+    await repository.importCsvRows(request);
+    await repository.createUnits('building-1', [buildUnit()]);
+
+    expect(await repository.importCsvRows(request)).toBe(0);
+  });
+
   test('two concurrent imports of one file add its rows once', async () => {
     const { repository } = await createInMemoryRepository(VACANT_NOTEBOOK);
     const request = buildEventRequest('Date,Title\n2026-04-01,Pump');

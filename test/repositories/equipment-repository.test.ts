@@ -132,3 +132,24 @@ test('items are listed in descending order of severity', async () => {
 
   expect((await listItems()).map(({ status }) => status)).toEqual(['overdue', 'due_soon', 'unknown', 'ok']);
 });
+
+describe.each([
+  ['inspectionCycleMonths', 600],
+  ['expectedLifeYears', 100],
+])('%s', (field, max) => {
+  test.each([1, max])('accepts %i', async (value) => {
+    const { repository, listItems } = await createFixture([]);
+
+    await repository.createEquipment('building-1', buildEquipment({ [field]: value }));
+
+    expect(await listItems()).toMatchObject([{ [field]: value }]);
+  });
+
+  test.each([0, max + 1])('rejects %i', async (value) => {
+    const { repository } = await createFixture([]);
+
+    await expect(
+      repository.createEquipment('building-1', buildEquipment({ [field]: value })),
+    ).rejects.toMatchObject({ field });
+  });
+});

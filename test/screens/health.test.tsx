@@ -46,12 +46,13 @@ describe('equipment', () => {
     ]);
   });
 
-  test('"Save and add another" opens a blank form', async () => {
+  test('"Save and add another" keeps only the category', async () => {
     await renderApp(VACANT_NOTEBOOK, FORM_PATH);
 
     await pressButtons('Water pump', 'Save and add another');
 
     expect(getField('Name')).toHaveDisplayValue('');
+    expect(getControl('Category: Water')).toBeVisible();
   });
 
   test('the detail totals the costs of its done records', async () => {

@@ -154,6 +154,23 @@ describe('the form', () => {
     expect(listControlLabels(/^Cost category/)).toEqual(['Cost category: Repairs']);
   });
 
+  test('selects Open for a future date', async () => {
+    await renderApp(NOTEBOOK, NEW_EVENT_PATH);
+
+    await fillFields({ Date: '2027-06-01' });
+
+    expect(getControl('Open', 'radio')).toBeChecked();
+  });
+
+  test('keeps a status that the user selected for a future date', async () => {
+    await renderApp(NOTEBOOK, NEW_EVENT_PATH);
+    await fillFields({ Date: '2027-06-01' });
+
+    await chooseOption('Done');
+
+    expect(getControl('Done', 'radio')).toBeChecked();
+  });
+
   test('keeps only the building and type after "Save and add another"', async () => {
     await renderApp(NOTEBOOK, `${NEW_EVENT_PATH}?buildingId=building-2`);
     await chooseOption('Contact');

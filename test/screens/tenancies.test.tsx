@@ -63,7 +63,7 @@ describe('move-in', () => {
     await renderApp(OCCUPIED_NOTEBOOK, UNIT_PATH);
 
     await pressButtons(/^Move-in · 1 Apr 2025/);
-    await submitForm({ 'Start date': '2025-04-15' });
+    await submitForm({ 'Move-in date': '2025-04-15' });
 
     expect(screen.getByText('Since 15 Apr 2025 · 1 yr 8 mo')).toBeVisible();
   });
@@ -82,7 +82,7 @@ describe('move-out', () => {
     await renderApp(OCCUPIED_NOTEBOOK, UNIT_PATH);
 
     await pressButtons('Move-out');
-    await submitForm({ 'End date': '2026-11-30' });
+    await submitForm({ 'Move-out date': '2026-11-30' });
 
     expect(screen.getByText('Since 1 Dec 2026 · 1 mo')).toBeVisible();
   });
@@ -98,7 +98,7 @@ describe('move-out', () => {
         '/forms/move-out/tenancy-1',
       );
 
-      await submitForm({ 'End date': '2027-02-28' });
+      await submitForm({ 'Move-out date': '2027-02-28' });
       await pressButtons(buttonLabel);
 
       expect(await repository.getTenancyDetail('tenancy-1')).toMatchObject({

@@ -35,7 +35,7 @@ describe('parseMoney', () => {
     },
   );
 
-  test.each(['62.000', '6万2'])('rejects the ambiguous %j', (text) => {
+  test.each(['62.000', '6万2', '6万25', '1億2000', '1億2千'])('rejects the ambiguous %j', (text) => {
     expect(parseMoney(text)).toBeNull();
   });
 
