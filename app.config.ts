@@ -37,6 +37,7 @@ const config: ExpoConfig = {
       backgroundColor: PRIMARY_GREEN,
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EquipmentSections } from '@/components/equipment/EquipmentSections';
 import { RecentEventsSection } from '@/components/events/RecentEventsSection';
@@ -28,11 +28,7 @@ export function BuildingDetailScreen({ buildingId }: { buildingId: string }): Re
   );
 }
 
-const BuildingDetail = memo(function BuildingDetail({
-  overview,
-}: {
-  overview: BuildingOverview;
-}): ReactElement {
+function BuildingDetail({ overview }: { overview: BuildingOverview }): ReactElement {
   const { building, units } = overview;
   const subtitle = joinDetails(
     building.ownershipStatus !== 'owned' && OWNERSHIP_METADATA[building.ownershipStatus].label,
@@ -65,4 +61,4 @@ const BuildingDetail = memo(function BuildingDetail({
       <BuildingFacts building={building} />
     </Screen>
   );
-});
+}

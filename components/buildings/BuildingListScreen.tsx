@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AttentionSummaryRow } from '@/components/health/AttentionSummaryRow';
@@ -52,11 +52,7 @@ export function BuildingListScreen(): ReactElement {
   );
 }
 
-const BuildingList = memo(function BuildingList({
-  portfolio: { summaries, attention },
-}: {
-  portfolio: Portfolio;
-}): ReactElement {
+function BuildingList({ portfolio: { summaries, attention } }: { portfolio: Portfolio }): ReactElement {
   useModulePreloading();
   const filterByStatus = (status: OwnershipStatus): BuildingSummary[] =>
     summaries.filter(({ building }) => building.ownershipStatus === status);
@@ -111,4 +107,4 @@ const BuildingList = memo(function BuildingList({
       )}
     />
   );
-});
+}

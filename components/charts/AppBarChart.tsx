@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { useTheme } from '@/lib/theme/theme-context';
@@ -9,28 +9,20 @@ import { type ChartPoint, getValueDomain, useChartLayout } from './chart-layout'
 type AppBarChartProps = { points: readonly ChartPoint[]; accessibilityLabel: string };
 
 /** Draws a negative `value` in the danger colour, or a `comparisonValue` as a grey bar beside it. */
-export const AppBarChart = memo(function AppBarChart({
-  points,
-  accessibilityLabel,
-}: AppBarChartProps): ReactElement {
+export function AppBarChart({ points, accessibilityLabel }: AppBarChartProps): ReactElement {
   const { tones } = useTheme();
   const hasComparison = points.some(({ comparisonValue }) => comparisonValue !== undefined);
-  const data = useMemo(
-    () =>
-      points.map(({ label, value, comparisonValue }) => ({
-        label,
-        comparisonValue,
-        positive: value > 0 ? value : null,
-        negative: value < 0 ? value : null,
-      })),
-    [points],
-  );
-  const series = useMemo(() => {
-    const positiveSeries = { yKey: 'positive' as const, color: tones.primary.graphic };
-    return hasComparison
-      ? [{ yKey: 'comparisonValue' as const, color: tones.neutral.graphic }, positiveSeries]
-      : [positiveSeries, { yKey: 'negative' as const, color: tones.danger.graphic }];
-  }, [tones, hasComparison]);
+  const data = points.map(({ label, value, comparisonValue }) => ({
+    label,
+    comparisonValue,
+    positive: value > 0 ? value : null,
+    negative: value < 0 ? value : null,
+  }));
+
+  const positiveSeries = { yKey: 'positive' as const, color: tones.primary.graphic };
+  const series = hasComparison
+    ? [{ yKey: 'comparisonValue' as const, color: tones.neutral.graphic }, positiveSeries]
+    : [positiveSeries, { yKey: 'negative' as const, color: tones.danger.graphic }];
   return (
     <BarChart
       {...useChartLayout()}
@@ -47,4 +39,4 @@ export const AppBarChart = memo(function AppBarChart({
       barWidthRatio={0.85}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import type { Tone } from '@/lib/theme/colors';
@@ -8,7 +8,6 @@ import { formatCompactNumber, formatPercent } from '@/lib/utils/format-number';
 import { type ChartPoint, getValueDomain, useChartLayout, ZERO_TO_HUNDRED_DOMAIN } from './chart-layout';
 
 type AppLineChartProps = {
-  /** Must be memoized: the chart rebuilds its geometry when the array's identity changes. */
   points: ChartPoint[];
   tone: Tone;
   accessibilityLabel: string;
@@ -17,7 +16,7 @@ type AppLineChartProps = {
   onSelectIndex?: (index: number) => void;
 };
 
-export const AppLineChart = memo(function AppLineChart({
+export function AppLineChart({
   points,
   tone,
   accessibilityLabel,
@@ -27,28 +26,21 @@ export const AppLineChart = memo(function AppLineChart({
 }: AppLineChartProps): ReactElement {
   const { tones, card } = useTheme();
   const color = tones[tone].graphic;
-  const series = useMemo(
-    () => [
-      {
-        yKey: 'value' as const,
-        color,
-        strokeWidth: 2.5,
-        area: true,
-        areaFill: { fromOpacity: 0.2, toOpacity: 0.04 },
-      },
-    ],
-    [color],
-  );
-  const activeDot = useMemo(() => ({ radius: 5, fill: color, stroke: card, strokeWidth: 2 }), [color, card]);
+  const series = [
+    {
+      yKey: 'value' as const,
+      color,
+      strokeWidth: 2.5,
+      area: true,
+      areaFill: { fromOpacity: 0.2, toOpacity: 0.04 },
+    },
+  ];
+  const activeDot = { radius: 5, fill: color, stroke: card, strokeWidth: 2 };
   // The scrub mode would not release a touch to the enclosing scroll view.
-  const interaction = useMemo(
-    () =>
-      onSelectIndex && {
-        mode: 'tap' as const,
-        onSelect: ({ index }: { index: number }) => onSelectIndex(index),
-      },
-    [onSelectIndex],
-  );
+  const interaction = onSelectIndex && {
+    mode: 'tap' as const,
+    onSelect: ({ index }: { index: number }) => onSelectIndex(index),
+  };
   return (
     <LineChart
       {...useChartLayout()}
@@ -68,4 +60,4 @@ export const AppLineChart = memo(function AppLineChart({
       interaction={interaction}
     />
   );
-});
+}

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,21 +20,18 @@ export function useChartLayout(): { width: number; height: number; theme: Cartes
   const textScale = Math.min(useTextScale(), MAX_LABEL_SCALE);
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - insets.left - insets.right - 2 * HORIZONTAL_INSET;
-  const theme = useMemo(
-    () => ({
-      background: 'transparent',
-      plotBackground: 'transparent',
-      grid: border,
-      axis: border,
-      text,
-      mutedText: tones.neutral.text,
-      typography: {
-        fontFamily: FONT_FAMILIES.regular,
-        axisLabelSize: TEXT_VARIANTS.caption.fontSize * textScale,
-      },
-    }),
-    [border, text, tones, textScale],
-  );
+  const theme = {
+    background: 'transparent',
+    plotBackground: 'transparent',
+    grid: border,
+    axis: border,
+    text,
+    mutedText: tones.neutral.text,
+    typography: {
+      fontFamily: FONT_FAMILIES.regular,
+      axisLabelSize: TEXT_VARIANTS.caption.fontSize * textScale,
+    },
+  };
   return { width, height: CHART_HEIGHT * textScale, theme };
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { QueryFallback } from '@/components/screen/QueryFallback';
 import { SectionListScreen } from '@/components/screen/SectionListScreen';
@@ -30,10 +30,7 @@ export function CsvPreviewScreen({
   const query = useCsvPreview(selection, target, options);
   const preview = query.data;
   const isReady = preview !== undefined && !isInputRequired(preview);
-  const entries = useMemo(
-    () => (isReady ? buildRowEntries(preview, selectedGroup, setSelectedGroup) : []),
-    [isReady, preview, selectedGroup],
-  );
+  const entries = isReady ? buildRowEntries(preview, selectedGroup, setSelectedGroup) : [];
   const updateOptions = (changes: CsvImportOptions): void => setOptions({ ...options, ...changes });
 
   return (

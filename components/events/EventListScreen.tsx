@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { openEventImport } from '@/components/csv-import/import-routes';
 import { ListScreen } from '@/components/screen/ListScreen';
@@ -40,7 +40,7 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
   const { data: totals } = useEventTotals(filter);
   const events = query.isError ? undefined : query.data?.events;
   const searchQuery = query.data?.searchQuery;
-  const items = useMemo(() => buildTimelineItems(events ?? []), [events]);
+  const items = buildTimelineItems(events ?? []);
   // Placeholder data belongs to the previous criteria, so it does not show that the scope is empty.
   const isFiltered = hasBuildings && (hasCriteria || query.isPlaceholderData);
   const hasControls = items.length > 0 || isFiltered;
@@ -48,22 +48,19 @@ export function EventListScreen({ scope, subtitle, isTabRoot }: EventListScreenP
   const isBuildingHidden = scope.buildingId !== undefined;
   const addEvent = (): void => openNewEventForm({ buildingId, unitId, equipmentId });
 
-  const renderItem = useCallback(
-    ({ item }: { item: TimelineItem }) =>
-      item.kind === 'month' ? (
-        <GroupHeading title={formatDate(item.firstDay, 'longMonthYear')} />
-      ) : (
-        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <EventRow
-            event={item.event}
-            searchQuery={searchQuery}
-            isYearHidden
-            isBuildingHidden={isBuildingHidden}
-          />
-        </CardSegment>
-      ),
-    [searchQuery, isBuildingHidden],
-  );
+  const renderItem = ({ item }: { item: TimelineItem }): ReactElement =>
+    item.kind === 'month' ? (
+      <GroupHeading title={formatDate(item.firstDay, 'longMonthYear')} />
+    ) : (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        <EventRow
+          event={item.event}
+          searchQuery={searchQuery}
+          isYearHidden
+          isBuildingHidden={isBuildingHidden}
+        />
+      </CardSegment>
+    );
 
   function renderEmptyContent(): ReactElement {
     if (!query.isSuccess) return <QueryFallback query={query} subject="your records" />;

@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { ChipField } from '@/components/form/ChipField';
-import { type EntityForm, getFieldValue, setFieldValue } from '@/components/form/use-entity-form';
+import {
+  type EntityForm,
+  getFieldValue,
+  setFieldValue,
+  useFieldValue,
+} from '@/components/form/use-entity-form';
 import { TenancyUnitPicker } from '@/components/tenancies/TenancyUnitPicker';
 import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { isTenancyEventType } from '@/lib/domain/tenancy';
@@ -21,6 +26,7 @@ type EventTypeFieldProps = {
 
 /** For a new event, a tenancy type asks for the unit and replaces this form with that type's own form. */
 export function EventTypeField({ form, buildings, storedType }: EventTypeFieldProps): ReactElement {
+  const buildingId = useFieldValue(form, 'buildingId');
   const [tenancyType, setTenancyType] = useState<TenancyEventType | null>(null);
   const types = EVENT_TYPES.filter(
     (type) => storedType === undefined || type === storedType || !isTenancyEventType(type),
@@ -52,7 +58,7 @@ export function EventTypeField({ form, buildings, storedType }: EventTypeFieldPr
         <TenancyUnitPicker
           type={tenancyType}
           buildings={buildings}
-          initialBuildingId={getFieldValue(form, 'buildingId')}
+          initialBuildingId={buildingId}
           onSelect={openTenancyForm}
           onClose={() => setTenancyType(null)}
         />

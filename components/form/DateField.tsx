@@ -10,7 +10,7 @@ import { parseDate } from '@/lib/utils/parse-date';
 import type { IsoDate } from '@/types/common';
 
 import { formatPlainValue, InputField } from './InputField';
-import { getFieldValue, setFieldValue } from './use-entity-form';
+import { setFieldValue, useFieldValue } from './use-entity-form';
 import type { FieldProps } from './use-form-field';
 
 // Both keyboards have digits and a hyphen.
@@ -20,6 +20,7 @@ export function DateField<Input>(fieldProps: FieldProps<Input>): ReactElement {
   const { form, name, label } = fieldProps;
   const { DatePicker } = useServices();
   const today = useToday();
+  const value = useFieldValue(form, name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handleSelect(date: IsoDate): void {
@@ -50,7 +51,7 @@ export function DateField<Input>(fieldProps: FieldProps<Input>): ReactElement {
       {isPickerOpen && (
         <DatePicker
           title={label}
-          initialDate={parseDate(formatPlainValue(getFieldValue(form, name))) ?? today}
+          initialDate={parseDate(formatPlainValue(value)) ?? today}
           minDate={MIN_DATE}
           maxDate={getMaxEntryDate(today)}
           onSelect={handleSelect}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { CURRENCY_METADATA } from '@/lib/constants/currency-metadata';
-import { useSettings } from '@/lib/hooks/use-settings';
+import { usePreferences } from '@/lib/hooks/use-settings';
 import { formatNumber } from '@/lib/utils/format-number';
 import { parseMoney } from '@/lib/utils/parse-number';
 
@@ -18,7 +18,7 @@ export function MoneyField<Input>({
   blankValue = null,
   ...fieldProps
 }: MoneyFieldProps<Input>): ReactElement {
-  const { symbol } = CURRENCY_METADATA[useSettings().currency];
+  const { symbol } = CURRENCY_METADATA[usePreferences().currency];
 
   function formatValue(value: unknown): string {
     if (value === blankValue) return '';

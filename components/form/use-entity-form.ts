@@ -69,7 +69,7 @@ export function useFieldValue<Input, Name extends FieldName<Input>>(
   return useWatch({ control: form.methods.control, name: fieldName });
 }
 
-/** Reads one field without subscribing to it. */
+/** Reads one field in an event handler. During a render, React Compiler would cache the result. */
 export function getFieldValue<Input, Name extends FieldName<Input>>(
   form: EntityForm<Input>,
   name: Name,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
@@ -15,10 +15,7 @@ const ICON_SIZE = 16;
 
 type GlossaryHelpButtonProps = { termId: FigureTermId; figureLabel: string };
 
-export const GlossaryHelpButton = memo(function GlossaryHelpButton({
-  termId,
-  figureLabel,
-}: GlossaryHelpButtonProps): ReactElement {
+export function GlossaryHelpButton({ termId, figureLabel }: GlossaryHelpButtonProps): ReactElement {
   const [openTermId, setOpenTermId] = useState<string | null>(null);
   const entry = openTermId === null ? null : findGlossaryTerm(openTermId);
   return (
@@ -38,7 +35,7 @@ export const GlossaryHelpButton = memo(function GlossaryHelpButton({
       )}
     </>
   );
-});
+}
 
 // The negative margin makes the full-size touch target occupy only the icon's size in the layout.
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppBarChart } from '@/components/charts/AppBarChart';
 import { DividedCard } from '@/components/ui/AppCard';
@@ -12,10 +12,7 @@ import { formatCount } from '@/lib/utils/format-number';
 export function ForecastCard({ forecast }: { forecast: RepairForecast<unknown> }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { years, totalCost, monthlyReserve, excludedItems } = forecast;
-  const points = useMemo(
-    () => years.map((year) => ({ label: String(year.year), value: year.totalCost })),
-    [years],
-  );
+  const points = years.map((year) => ({ label: String(year.year), value: year.totalCost }));
   const chartText = points
     .filter(({ value }) => value > 0)
     .map(({ label, value }) => `${label}: ${formatMoney(value)}`);

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { openEquipmentDetail, openEquipmentForm } from '@/components/equipment/equipment-routes';
 import { formatEquipmentName } from '@/components/equipment/equipment-text';
@@ -37,11 +37,7 @@ export function ForecastScreen({ buildingId }: { buildingId: string }): ReactEle
   );
 }
 
-const Forecast = memo(function Forecast({
-  equipment: { building, items },
-}: {
-  equipment: BuildingEquipment;
-}): ReactElement {
+function Forecast({ equipment: { building, items } }: { equipment: BuildingEquipment }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const [yearCount, setYearCount] = useState(10);
   const forecast = forecastRepairs(items, { today: useToday(), yearCount });
@@ -78,7 +74,7 @@ const Forecast = memo(function Forecast({
       entries={[...yearEntries, ...excludedEntries]}
     />
   );
-});
+}
 
 function ReplacementRow({ item }: { item: EquipmentDetail }): ReactElement {
   const formatMoney = useMoneyFormatter();

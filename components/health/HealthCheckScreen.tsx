@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { openNewEquipmentForm } from '@/components/equipment/equipment-routes';
 import { EquipmentBoundary } from '@/components/equipment/EquipmentBoundary';
@@ -24,7 +24,7 @@ export function HealthCheckScreen({ buildingId }: { buildingId: string }): React
   );
 }
 
-const HealthCheck = memo(function HealthCheck({
+function HealthCheck({
   equipment: { building, items, health },
 }: {
   equipment: BuildingEquipment;
@@ -75,4 +75,4 @@ const HealthCheck = memo(function HealthCheck({
       ]}
     />
   );
-});
+}

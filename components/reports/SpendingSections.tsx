@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppBarChart } from '@/components/charts/AppBarChart';
@@ -69,16 +69,12 @@ export function CategorySpendingSection(props: SpendingSectionProps): ReactEleme
 export function MonthlySpendingSection(props: SpendingSectionProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { current, previous } = props.summary;
-  const months = useMemo(
-    () =>
-      listMonthEndsOfYear(current.year).map((endDate, index) => ({
-        endDate,
-        label: formatDate(endDate, 'month'),
-        value: current.spentByMonth[index] ?? 0,
-        comparisonValue: previous.spentByMonth[index] ?? 0,
-      })),
-    [current, previous],
-  );
+  const months = listMonthEndsOfYear(current.year).map((endDate, index) => ({
+    endDate,
+    label: formatDate(endDate, 'month'),
+    value: current.spentByMonth[index] ?? 0,
+    comparisonValue: previous.spentByMonth[index] ?? 0,
+  }));
   const { visibleItems, expandButton } = useCollapsedItems(months, 'months');
   return (
     <Section title="Spending by month">

@@ -10,7 +10,7 @@ import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { TextScaleProvider } from '@/components/ui/TextScaleProvider';
 import { createQueryClient } from '@/lib/hooks/query-client';
-import { useSettings } from '@/lib/hooks/use-settings';
+import { usePreferences } from '@/lib/hooks/use-settings';
 import { useServices } from '@/lib/services/services-context';
 
 import { NotebookProvider } from './NotebookProvider';
@@ -34,7 +34,7 @@ export function AppShell(): ReactElement {
 
 function RootNavigator(): ReactElement {
   const { setNativeThemeMode } = useServices();
-  const { theme } = useSettings();
+  const { theme } = usePreferences();
   useEffect(() => {
     setNativeThemeMode?.(theme);
   }, [setNativeThemeMode, theme]);

@@ -1,6 +1,6 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
@@ -14,8 +14,8 @@ type AppThemeProviderProps = { themeMode: ThemeMode; children: ReactNode };
 export function AppThemeProvider({ themeMode, children }: AppThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[themeMode === 'system' ? systemScheme : themeMode];
-  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
-  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const paperTheme = buildPaperTheme(theme);
+  const navigationTheme = buildNavigationTheme(theme);
   return (
     <ThemeContext value={theme}>
       <PaperThemeProvider theme={paperTheme}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { RepositoryInstanceContext, useOpenRepository } from '@/lib/hooks/use-repository';
-import { SettingsContext, useSettingsQuery } from '@/lib/hooks/use-settings';
+import { PreferencesContext, SettingsContext, useSettingsQuery } from '@/lib/hooks/use-settings';
 import { TodayContext, useClockDate } from '@/lib/hooks/use-today';
 
 import { AppThemeProvider } from './AppThemeProvider';
@@ -25,11 +25,14 @@ function SettingsProvider({ children }: { children: ReactNode }): ReactElement |
   const today = useClockDate();
   const { data: settings, error, refetch } = useSettingsQuery();
   if (!settings) return error && <FatalErrorScreen error={error} retry={refetch} />;
+  const { currency, dueSoonDays, theme } = settings;
   return (
     <SettingsContext value={settings}>
-      <TodayContext value={today}>
-        <AppThemeProvider themeMode={settings.theme}>{children}</AppThemeProvider>
-      </TodayContext>
+      <PreferencesContext value={{ currency, dueSoonDays, theme }}>
+        <TodayContext value={today}>
+          <AppThemeProvider themeMode={theme}>{children}</AppThemeProvider>
+        </TodayContext>
+      </PreferencesContext>
     </SettingsContext>
   );
 }

@@ -57,10 +57,7 @@ function Projection({
     if (declinePct !== undefined) setRentDecline(declinePct);
   }, [declinePct, setRentDecline]);
 
-  const forecast = useMemo(
-    () => forecastRepairs(equipment, { today, yearCount: getProjectionYearCount(input) }),
-    [equipment, today, input],
-  );
+  const forecast = forecastRepairs(equipment, { today, yearCount: getProjectionYearCount(input) });
   const years = useMemo(() => {
     if (declinePct === undefined) return [];
     const repairCosts = isForecastSubtracted ? forecast.years.map(({ totalCost }) => totalCost) : [];

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppBarChart } from '@/components/charts/AppBarChart';
 import { AppLineChart } from '@/components/charts/AppLineChart';
@@ -47,11 +47,9 @@ export function ShortfallCard({ years, firstCalendarYear }: ProjectionProps): Re
 
 export function ProjectionCharts({ years, firstCalendarYear }: ProjectionProps): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const { cashFlowPoints, balancePoints } = useMemo(() => {
-    const buildPoints = (figure: 'cashFlow' | 'balance'): ChartPoint[] =>
-      years.map((year, index) => ({ label: String(firstCalendarYear + index), value: year[figure] }));
-    return { cashFlowPoints: buildPoints('cashFlow'), balancePoints: buildPoints('balance') };
-  }, [years, firstCalendarYear]);
+
+  const buildPoints = (figure: 'cashFlow' | 'balance'): ChartPoint[] =>
+    years.map((year, index) => ({ label: String(firstCalendarYear + index), value: year[figure] }));
   const totalCashFlow = years.at(-1)?.cumulativeCashFlow ?? null;
   const firstBalance = years[0]?.balance ?? 0;
   return (
@@ -64,7 +62,7 @@ export function ProjectionCharts({ years, firstCalendarYear }: ProjectionProps):
         caption={`Over ${years.length} years`}
       >
         <AppBarChart
-          points={cashFlowPoints}
+          points={buildPoints('cashFlow')}
           accessibilityLabel="Cash flow by year. The table below lists the values."
         />
       </ChartCard>
@@ -76,7 +74,7 @@ export function ProjectionCharts({ years, firstCalendarYear }: ProjectionProps):
           caption="At the end of year 1"
         >
           <AppLineChart
-            points={balancePoints}
+            points={buildPoints('balance')}
             tone="accent"
             accessibilityLabel="Loan balance by year. The table below lists the values."
           />

@@ -12,6 +12,9 @@ import { useScreenScroll } from './use-screen-scroll';
 // FlashList otherwise keeps the first visible row in position, which hides a row inserted above it.
 const CONTENT_POSITION_CONFIG = { disabled: true };
 
+// The height of the rows that are mounted outside the viewport.
+const DRAW_DISTANCE = 250;
+
 export type ListScreenProps<Item> = ScreenHeaderProps &
   Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached'> & {
     /** Content between the title and the first item. */
@@ -45,6 +48,7 @@ export function ListScreen<Item>({
           keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
           onEndReachedThreshold={2}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
           ListHeaderComponent={
             <View style={[layoutStyles.stack, layoutStyles.listItem]}>

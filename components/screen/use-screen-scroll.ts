@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useMemo, useState } from 'react';
+import { use, useState } from 'react';
 import type { ScrollViewProps, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,14 +18,11 @@ export function useScreenScroll(): { isTitleHidden: boolean; scrollProps: Screen
   const isInsideTabs = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.screen + (isInsideTabs ? TAB_BAR_CLEARANCE : 0);
 
-  const scrollProps = useMemo<ScreenScrollProps>(
-    () => ({
-      onScroll: ({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET),
-      scrollEventThrottle: 16,
-      keyboardShouldPersistTaps: 'handled',
-      contentContainerStyle: { paddingHorizontal: SPACING.screen, paddingTop: 4, paddingBottom },
-    }),
-    [paddingBottom],
-  );
+  const scrollProps: ScreenScrollProps = {
+    onScroll: ({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET),
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: { paddingHorizontal: SPACING.screen, paddingTop: 4, paddingBottom },
+  };
   return { isTitleHidden, scrollProps };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowContent } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { THEME_MODE_METADATA } from '@/lib/constants/theme-metadata';
-import { useSettings, useUpdatePreferences } from '@/lib/hooks/use-settings';
+import { usePreferences, useUpdatePreferences } from '@/lib/hooks/use-settings';
 import { SPACING } from '@/lib/theme/tokens';
 import { buildEnumOptions } from '@/lib/utils/select-options';
 import { reportWriteError } from '@/lib/utils/toasts';
@@ -15,7 +15,7 @@ import { TitledCard } from './TitledCard';
 const THEME_OPTIONS = buildEnumOptions(THEME_MODES, THEME_MODE_METADATA);
 
 export function AppearanceCard(): ReactElement {
-  const settings = useSettings();
+  const settings = usePreferences();
   const updatePreferences = useUpdatePreferences();
   return (
     <TitledCard title="Appearance">

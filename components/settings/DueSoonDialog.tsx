@@ -4,13 +4,13 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { NumberField } from '@/components/form/NumberField';
 import { useEntityForm } from '@/components/form/use-entity-form';
 import { AppText } from '@/components/ui/AppText';
-import { useSettings, useUpdatePreferences } from '@/lib/hooks/use-settings';
+import { usePreferences, useUpdatePreferences } from '@/lib/hooks/use-settings';
 import { preferencesSchema } from '@/lib/validations/settings';
 
 const dueSoonSchema = preferencesSchema.pick({ dueSoonDays: true });
 
 export function DueSoonDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { dueSoonDays } = useSettings();
+  const { dueSoonDays } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const form = useEntityForm({
     schema: dueSoonSchema,

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { CURRENCY_METADATA } from '@/lib/constants/currency-metadata';
-import { useSettings, useUpdatePreferences } from '@/lib/hooks/use-settings';
+import { usePreferences, useUpdatePreferences } from '@/lib/hooks/use-settings';
 import { formatCount, formatMoney } from '@/lib/utils/format-number';
 import { reportWriteError } from '@/lib/utils/toasts';
 import { CURRENCIES, type Currency } from '@/types/settings';
@@ -19,7 +19,7 @@ const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({
 }));
 
 export function PreferencesCard(): ReactElement {
-  const { currency, dueSoonDays } = useSettings();
+  const { currency, dueSoonDays } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const [editedField, setEditedField] = useState<'currency' | 'dueSoonDays' | null>(null);
   const closeEditor = (): void => setEditedField(null);

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { createRequiredContext } from '@/lib/utils/required-context';
 
@@ -21,10 +21,8 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
     null,
   );
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
-    [],
-  );
+  const requestConfirmation: RequestConfirmation = (confirmation) =>
+    new Promise((resolve) => setRequest({ ...confirmation, resolve }));
 
   function resolveRequest(isConfirmed: boolean): void {
     setRequest(null);

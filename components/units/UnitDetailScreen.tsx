@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RecentEventsSection } from '@/components/events/RecentEventsSection';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
@@ -24,7 +24,7 @@ export function UnitDetailScreen({ unitId }: { unitId: string }): ReactElement {
   );
 }
 
-const UnitDetailContent = memo(function UnitDetailContent({ detail }: { detail: UnitDetail }): ReactElement {
+function UnitDetailContent({ detail }: { detail: UnitDetail }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { building, unit, histories } = detail;
   return (
@@ -53,4 +53,4 @@ const UnitDetailContent = memo(function UnitDetailContent({ detail }: { detail: 
       />
     </Screen>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
@@ -34,11 +34,7 @@ export function UnitListScreen({ buildingId }: { buildingId: string }): ReactEle
   );
 }
 
-const UnitList = memo(function UnitList({
-  overview: { building, units },
-}: {
-  overview: BuildingOverview;
-}): ReactElement {
+function UnitList({ overview: { building, units } }: { overview: BuildingOverview }): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<UnitStatus | null>(null);
   const openUnitForm = (): void => router.navigate(`/forms/unit/new?buildingId=${building.id}`);
@@ -105,7 +101,7 @@ const UnitList = memo(function UnitList({
       )}
     />
   );
-});
+}
 
 function filterByStatus(units: UnitSummary[], status: UnitStatus | null): UnitSummary[] {
   return status === null ? units : units.filter((unit) => unit.status === status);

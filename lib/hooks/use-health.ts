@@ -3,11 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { AttentionItems, HealthOptions } from '@/types/health';
 
 import { useRepositoryQuery } from './use-repository';
-import { useSettings } from './use-settings';
+import { usePreferences } from './use-settings';
 import { useToday } from './use-today';
 
 export function useHealthOptions(): HealthOptions {
-  return { today: useToday(), dueSoonDays: useSettings().dueSoonDays };
+  return { today: useToday(), dueSoonDays: usePreferences().dueSoonDays };
 }
 
 export function useAttentionItems(): UseQueryResult<AttentionItems> {

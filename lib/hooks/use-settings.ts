@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { formatMoney } from '@/lib/utils/format-number';
 import { createRequiredContext } from '@/lib/utils/required-context';
@@ -9,7 +8,10 @@ import { type Mutation, useRepository, useRepositoryMutation } from './use-repos
 
 export const [SettingsContext, useSettings] = createRequiredContext<Settings>('SettingsContext');
 
-/** Reads the value of `SettingsContext`. It stays subscribed regardless of which screen has focus. */
+/** Unlike `SettingsContext`, it does not re-render its consumers when an export timestamp changes. */
+export const [PreferencesContext, usePreferences] = createRequiredContext<Preferences>('PreferencesContext');
+
+/** Reads the values of both contexts. It stays subscribed regardless of which screen has focus. */
 export function useSettingsQuery(): UseQueryResult<Settings> {
   const repository = useRepository();
   return useQuery({ queryKey: ['settings'], queryFn: () => repository.getSettings() });
@@ -22,6 +24,6 @@ export function useUpdatePreferences(): Mutation<Partial<Preferences>> {
 export type MoneyFormatter = (amount: number | null) => string;
 
 export function useMoneyFormatter(): MoneyFormatter {
-  const { currency } = useSettings();
-  return useCallback((amount) => formatMoney(amount, currency), [currency]);
+  const { currency } = usePreferences();
+  return (amount) => formatMoney(amount, currency);
 }
