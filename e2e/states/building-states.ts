@@ -38,6 +38,13 @@ export const BUILDING_STATES = [
       await app.pressControl(MAPLE_COURT);
       await app.getControl('Loading', 'progressbar').waitFor();
     },
+    async 'building-form-loading'(app) {
+      await app.pressControl(MAPLE_COURT);
+      await app.getControl('Edit building').waitFor();
+      await app.injectFault('latency');
+      await app.pressControl('Edit building');
+      await app.getControl('Loading', 'progressbar').waitFor();
+    },
     async 'building-detail-read-failure'(app) {
       await app.getControl(MAPLE_COURT).waitFor();
       await app.injectFault('read');

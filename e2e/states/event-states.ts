@@ -1,5 +1,6 @@
 import type { AppDriver } from '../app-driver';
-import { defineStates } from './screen-state';
+import { addMapleCourt } from '../setup-steps';
+import { defineStates, MAPLE_COURT } from './screen-state';
 
 async function openRecords(app: AppDriver, ...buttonNames: (string | RegExp)[]) {
   await app.openTab('Records');
@@ -12,7 +13,18 @@ async function searchRecords(app: AppDriver, searchQuery: string) {
 }
 
 export const EVENT_STATES = [
-  ...defineStates('', { 'records-empty': (app) => openRecords(app) }),
+  ...defineStates('', {
+    'records-empty': (app) => openRecords(app),
+    async 'record-no-units'(app) {
+      await addMapleCourt(app);
+      await app.pressControl('Add record');
+      await app.chooseOption('Move-out');
+    },
+    async 'summary-empty'(app) {
+      await addMapleCourt(app);
+      await app.pressButtons('More actions', 'Yearly summary');
+    },
+  }),
   ...defineStates('?sample=demo', {
     records: (app) => openRecords(app),
     'records-search': (app) => searchRecords(app, 'pump'),
@@ -27,11 +39,19 @@ export const EVENT_STATES = [
     'summary-records': (app) => openRecords(app, 'More actions', 'Yearly summary', /^Repairs/),
     'record-form-new': (app) => openRecords(app, 'Add record'),
     'record-form-edit': (app) => openRecords(app, /^Pump pressure switch/),
+    'record-form-invalid': (app) => openRecords(app, 'Add record', 'Save'),
+    'record-delete': (app) => openRecords(app, /^Pump pressure switch/, 'Delete record'),
+    async 'records-loading'(app) {
+      await app.getControl(MAPLE_COURT).waitFor();
+      await app.injectFault('latency');
+      await openRecords(app);
+      await app.getControl('Loading', 'progressbar').waitFor();
+    },
     'record-date-picker': (app) => openRecords(app, 'Add record', 'Open calendar: Date'),
     async 'record-unit-picker'(app) {
       await openRecords(app, 'Add record');
       await app.chooseOption('Move-in');
-      await app.chooseOption('Riverside House');
+      await app.chooseOption(/^Riverside House/);
     },
   }),
   ...defineStates('?sample=extreme', {

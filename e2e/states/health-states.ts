@@ -7,6 +7,9 @@ const FORECAST = 'See all of the repair forecast';
 const ATTENTION = /need attention/;
 
 export const HEALTH_STATES = [
+  ...defineStates('buildings/attention', {
+    'attention-empty': (app) => app.getControl('Back to Buildings').waitFor(),
+  }),
   ...defineStates('', {
     async 'health-empty'(app) {
       await addMapleCourt(app);
