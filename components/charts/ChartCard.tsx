@@ -37,6 +37,6 @@ export function ChartCard({
 }
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'flex-end' },
+  chart: { alignItems: 'center' },
   header: { paddingHorizontal: SPACING.card, paddingTop: SPACING.card },
 });

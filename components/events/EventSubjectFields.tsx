@@ -5,6 +5,7 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { type EntityForm, useFieldValue } from '@/components/form/use-entity-form';
+import { SectionFallback } from '@/components/screen/SectionFallback';
 import { UnitSelectField } from '@/components/units/UnitSelectField';
 import { canBeReplacement } from '@/lib/domain/event-rules';
 import { useBuildingEquipment } from '@/lib/hooks/use-equipment';
@@ -38,7 +39,9 @@ export function EventSubjectFields({ form }: FormProps): ReactElement | null {
 }
 
 function EquipmentSelectField({ form, buildingId }: FormProps & { buildingId: string }): ReactElement {
-  const items = useBuildingEquipment(buildingId).data?.items ?? [];
+  const query = useBuildingEquipment(buildingId);
+  if (query.isError) return <SectionFallback query={query} subject="the equipment" />;
+  const items = query.data?.items ?? [];
   const options = sortByLabel(items, formatEquipmentName).map((item) => ({
     value: item.id,
     label: formatEquipmentName(item),

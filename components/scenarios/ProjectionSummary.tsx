@@ -55,11 +55,11 @@ export function ProjectionCharts({ years, firstCalendarYear }: ProjectionProps):
   return (
     <>
       <ChartCard
-        label="Cumulative cash flow"
+        label="Cash flow by year"
         termId="cumulative-cash-flow"
         value={formatMoney(totalCashFlow)}
         tone={getAmountTone(totalCashFlow)}
-        caption={`Over ${years.length} years`}
+        caption={`Total of ${years.length} years`}
       >
         <AppBarChart
           points={buildPoints('cashFlow')}

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { toast } from 'sonner-native';
 
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { createRequiredContext } from '@/lib/utils/required-context';
@@ -38,7 +39,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 export function Overlay({ children }: { children: ReactNode }): ReactElement {
   const setOverlayCount = useSetOverlayCount();
   useEffect(() => {
+    // Either would cover the overlay.
     Keyboard.dismiss();
+    toast.dismiss();
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);

@@ -25,10 +25,10 @@ export function assertNoOverlap(tenancy: Tenancy, unitTenancies: readonly Tenanc
   );
   if (!conflict) return;
   const field = isTenancyActive(conflict, tenancy.startDate) ? 'startDate' : 'endDate';
+  const startCorrection =
+    conflict.endDate === null ? 'Record its move-out first.' : 'Enter a move-in date after its last day.';
   const correction =
-    field === 'startDate'
-      ? 'The move-in must come after that move-out.'
-      : 'This tenancy needs a move-out date before that move-in.';
+    field === 'startDate' ? startCorrection : 'This tenancy needs a move-out date before that move-in.';
   throw new RuleViolationError({
     rule: 'tenancyOverlap',
     field,
