@@ -73,7 +73,7 @@ describe('lastInspectedDate', () => {
 
   test.each([
     [null, '2026-06-01'],
-    ['2026-12-01', '2026-12-01'],
+    ['2027-01-08', '2027-01-08'],
   ])(
     'editing manualInspectedDate to %p after an inspection on 2026-06-01 gives %s',
     async (manualInspectedDate, expected) => {

@@ -63,6 +63,12 @@ test('lastEventDate ignores future events', async () => {
   expect((await repository.listBuildingSummaries(TODAY))[0].lastEventDate).toBe('2027-01-05');
 });
 
+test('lastEventDate includes today', async () => {
+  const repository = await createRepository({ events: [buildEvent({ date: TODAY })] });
+
+  expect((await repository.listBuildingSummaries(TODAY))[0].lastEventDate).toBe('2027-01-08');
+});
+
 test('annualRentFull includes the standard rent of vacant units', async () => {
   const repository = await createRepository(OCCUPIED_NOTEBOOK);
 

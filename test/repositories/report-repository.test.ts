@@ -74,6 +74,15 @@ test('a scheduled move is not counted', async () => {
   expect(current.moveOutCount).toBe(0);
 });
 
+test('a move before purchaseDate is not counted', async () => {
+  const { current } = await getSummary({
+    buildings: [buildBuilding({ purchaseDate: '2026-05-01' })],
+    tenancies: [APRIL_TENANCY],
+  });
+
+  expect(current.moveInCount).toBe(0);
+});
+
 describe('spending', () => {
   const data = {
     buildings: [buildBuilding(), SECOND_BUILDING],
