@@ -17,7 +17,7 @@ export function waitUntilIdle(page: Page, durationMs = 300): Promise<void> {
 
 /**
  * Emulates the system text size, which react-native-web ignores, by scaling its style sheet rules.
- * Icons have inline sizes and stay unscaled, and tab labels are capped, both as on a phone.
+ * Tab labels are capped, as on a phone.
  */
 export function scaleText(page: Page, scale: number): Promise<void> {
   return page.evaluate((textScale) => {

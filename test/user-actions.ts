@@ -27,7 +27,7 @@ export function getControl(name: Name, role: Role = 'button') {
 }
 
 /** Returns the accessible controls in tree order, which differs from display order in a recycled list. */
-export function queryControls(name: Name, role: Role = 'button') {
+function queryControls(name: Name, role: Role = 'button') {
   return screen
     .queryAllByLabelText(name)
     .filter(({ props }) => (props.role ?? props.accessibilityRole) === role);

@@ -22,7 +22,7 @@ export function PortfolioTotals({ occupancy }: { occupancy: Occupancy }): ReactE
             label: 'Monthly rent roll',
             termId: 'rent-roll',
             value: formatMoney(occupancy.rentRoll),
-            caption: 'Rent and common fees',
+            caption: 'Rent and fees',
           },
         ]}
       />

@@ -56,7 +56,7 @@ export function ColumnSection({ kind, columns, onChange }: ColumnSectionProps): 
 
 function formatPickerTitle({ name, sampleValue }: CsvColumn): string {
   const example = sampleValue === null ? '' : ` (${abbreviateCell(sampleValue, MAX_LABEL_LENGTH)})`;
-  return `${abbreviateCell(name, MAX_LABEL_LENGTH)}${example}`;
+  return `What is “${abbreviateCell(name, MAX_LABEL_LENGTH)}”${example}?`;
 }
 
 function formatAssignment({ name }: CsvColumn, fieldLabel: string): string {

@@ -80,6 +80,6 @@ const useStyles = createThemedStyles((theme) => ({
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: theme.tones.primary.tint },
   bodyRow: { borderTopWidth: 1, borderColor: theme.border },
-  cell: { flex: 1, paddingLeft: SPACING.inline, paddingVertical: SPACING.inline },
+  cell: { flex: 1, paddingLeft: 5, paddingVertical: SPACING.inline },
   ruledCell: { borderLeftWidth: 1, borderColor: theme.border },
 }));

@@ -42,7 +42,7 @@ export function EquipmentStatusCard({ equipment }: { equipment: EquipmentDetail 
       <MetricGrid
         metrics={[
           {
-            label: 'Next due',
+            label: 'Inspection due',
             termId: 'next-due-date',
             value: nextDueDate ? formatDate(nextDueDate) : NULL_VALUE_TEXT,
           },

@@ -69,8 +69,8 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
             <AppText variant="secondary" tone="neutral">
               {formatCount(totals.eventCount, 'record')}
             </AppText>
-            <View style={[layoutStyles.row, layoutStyles.shrink]}>
-              <AppText variant="secondary" tone="neutral" style={layoutStyles.shrink}>
+            <View style={layoutStyles.wrapRow}>
+              <AppText variant="secondary" tone="neutral">
                 Spent <AppText variant="label">{formatMoney(totals.totalSpent)}</AppText>
               </AppText>
               <GlossaryHelpButton termId="spending" figureLabel="Spent" />

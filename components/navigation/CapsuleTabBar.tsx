@@ -72,6 +72,6 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.card,
     boxShadow: SHADOWS.overlay,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 1, minHeight: 54, borderRadius: 27 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 1, minHeight: 54, borderRadius: 27 },
   activeTab: { backgroundColor: theme.tones.primary.text },
 }));

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconChip } from '@/components/ui/IconChip';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { COST_CATEGORY_METADATA } from '@/lib/constants/event-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
@@ -33,6 +34,7 @@ export function CategorySpendingRow({
 }: CategorySpendingRowProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { label, icon, tone } = COST_CATEGORY_METADATA[category];
+  const isStacked = useIsLayoutStacked();
   const previousText = `${previousYear}: ${formatMoney(previousAmount)}`;
   return (
     <ScalePressable
@@ -40,7 +42,7 @@ export function CategorySpendingRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconChip icon={icon} tone={tone} />
+      {!isStacked && <IconChip icon={icon} tone={tone} />}
       <View style={styles.bars}>
         <View style={layoutStyles.spreadRow}>
           <AppText isBold>{label}</AppText>
@@ -54,7 +56,7 @@ export function CategorySpendingRow({
           {previousText}
         </AppText>
       </View>
-      <AppIcon name="chevron-right" tone="neutral" />
+      {!isStacked && <AppIcon name="chevron-right" tone="neutral" />}
     </ScalePressable>
   );
 }

@@ -11,7 +11,7 @@ import type { YearlySummary } from '@/types/report';
 export function SummaryFigures({ summary: { current, previous } }: { summary: YearlySummary }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const monthNote =
-    current.endedMonthCount < 12 ? ` ${current.endedMonthCount} of 12 months have ended and count.` : '';
+    current.endedMonthCount < 12 ? ` Counts finished months only: ${current.endedMonthCount} so far.` : '';
   return (
     <DividedCard>
       <LeadFigure

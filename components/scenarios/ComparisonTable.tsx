@@ -39,19 +39,16 @@ export function ComparisonTable({
 }): ReactElement {
   const formatters = { money: useMoneyFormatter(), percent: formatYield, ratio: formatRatio };
   const isStacked = useIsLayoutStacked();
+  const secondColumnStyle = !isStacked && styles.secondColumn;
   return (
     <DividedCard>
       <View style={[layoutStyles.cardSection, !isStacked && styles.header]}>
         {[first, second].map(({ name, loanText }, index) => (
           <View key={index} style={!isStacked && layoutStyles.fill}>
-            <AppText
-              isBold
-              tone={index === 0 ? 'primary' : 'accent'}
-              style={index > 0 && styles.secondColumn}
-            >
+            <AppText isBold tone={index === 0 ? 'primary' : 'accent'} style={index > 0 && secondColumnStyle}>
               {name}
             </AppText>
-            <AppText variant="caption" tone="neutral" style={index > 0 && styles.secondColumn}>
+            <AppText variant="caption" tone="neutral" style={index > 0 && secondColumnStyle}>
               {loanText}
             </AppText>
           </View>
@@ -67,6 +64,7 @@ export function ComparisonTable({
             <View style={[layoutStyles.spreadRow, styles.values]}>
               <View style={layoutStyles.shrink}>
                 <AppText isBold tone="primary">
+                  {isStacked && `${first.name}: `}
                   {formatValue(firstValue)}
                 </AppText>
                 <AppText variant="caption" tone="neutral">
@@ -77,7 +75,8 @@ export function ComparisonTable({
                   )}
                 </AppText>
               </View>
-              <AppText isBold tone="accent" style={styles.secondColumn}>
+              <AppText isBold tone="accent" style={secondColumnStyle}>
+                {isStacked && `${second.name}: `}
                 {formatValue(secondValue)}
               </AppText>
             </View>

@@ -6,7 +6,7 @@ import { createRequiredContext } from '@/lib/utils/required-context';
 import type { ScenarioInput } from '@/types/scenario';
 
 /** The editor's validated, possibly unsaved values, which its three views display. */
-export type ScenarioDraft = {
+type ScenarioDraft = {
   input: ScenarioInput;
   buildingId: string;
   scenarioId: string | undefined;

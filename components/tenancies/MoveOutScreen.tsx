@@ -76,12 +76,7 @@ function MoveOutForm({ detail }: { detail: TenancyDetail }): ReactElement {
           isRequired
           hint="The tenant's last day. The unit is vacant from the next."
         />
-        <TextField
-          form={form}
-          name="moveOutReason"
-          label="Reason for leaving"
-          placeholder="Job transfer, bought a home…"
-        />
+        <TextField form={form} name="moveOutReason" label="Reason for leaving" placeholder="Job transfer…" />
       </FormSection>
     </FormScreen>
   );

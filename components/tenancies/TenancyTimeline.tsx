@@ -72,5 +72,5 @@ const useStyles = createThemedStyles((theme) => ({
   track: { height: 14, borderRadius: 5, backgroundColor: theme.tones.neutral.tint },
   slot: { position: 'absolute', height: '100%', paddingHorizontal: 0.5 },
   bar: { flex: 1, borderRadius: 5 },
-  pastBar: { opacity: 0.55 },
+  pastBar: { opacity: 0.7 },
 }));

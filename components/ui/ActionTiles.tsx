@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((theme) => ({
   tile: {
     alignItems: 'center',
     gap: 3,
+    paddingHorizontal: 4,
     paddingVertical: 10,
     borderRadius: RADII.card,
     borderWidth: 1,

@@ -7,7 +7,7 @@ import { AppDialog } from './AppDialog';
 import { AppText } from './AppText';
 import { FlexibleRow } from './FlexibleRow';
 
-export type Confirmation = { title: string; message: string; confirmLabel: string; cancelLabel?: string };
+type Confirmation = { title: string; message: string; confirmLabel: string; cancelLabel?: string };
 
 /** Opens a dialog for a destructive action and resolves to whether the user confirmed it. */
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;

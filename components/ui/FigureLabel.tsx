@@ -27,5 +27,5 @@ export function FigureLabel({ label, termId, isProminent }: FigureLabelProps): R
 
 // zIndex keeps the button's overflowing touch area above the figure that follows the label.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%', zIndex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%', zIndex: 1 },
 });

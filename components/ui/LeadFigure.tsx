@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { FigureLabel } from './FigureLabel';
 import { FigureValue } from './FigureValue';
 import type { Metric } from './MetricGrid';
+import { useIsLayoutStacked } from './TextScaleProvider';
 
 type LeadFigureProps = Metric & {
   /** A badge or link opposite the label. */
@@ -25,11 +26,12 @@ export function LeadFigure({
   accessory,
   children,
 }: LeadFigureProps): ReactElement {
+  const isStacked = useIsLayoutStacked();
   return (
     <View role="group" aria-label={label} style={layoutStyles.cardSection}>
       <View style={[layoutStyles.spreadRow, styles.labelRow]}>
         <FigureLabel label={label} termId={termId} />
-        {accessory}
+        {!isStacked && accessory}
       </View>
       <FigureValue value={value} tone={tone} variant="lead" />
       {children}
@@ -38,6 +40,7 @@ export function LeadFigure({
           {caption}
         </AppText>
       )}
+      {isStacked && accessory}
     </View>
   );
 }

@@ -10,7 +10,10 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { IconChip } from './IconChip';
 import { ScalePressable } from './ScalePressable';
-import { useIsLayoutStacked } from './TextScaleProvider';
+import { useIsLayoutStacked, useTextScale } from './TextScaleProvider';
+
+// Above this scale a long amount needs the width of the decorative icon.
+const MAX_TEXT_SCALE_WITH_ICON = 1.75;
 
 type RowContentProps = {
   title: ReactNode;
@@ -19,7 +22,7 @@ type RowContentProps = {
   tone?: Tone;
   /** A value or badge at the end of the row. It moves under the text if both do not fit. */
   trailing?: ReactNode;
-  /** An icon at the end of the row. It is omitted when large text needs the width. */
+  /** An icon at the end of the row. A right chevron is omitted when large text needs the width. */
   endIcon?: IconName;
   /** Additional content under the subtitle. */
   children?: ReactNode;
@@ -50,9 +53,11 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const isStacked = useIsLayoutStacked();
+  const isIconShown = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
+  const isEndIconShown = !isStacked || endIcon !== 'chevron-right';
   return (
     <View style={[styles.row, isStacked && styles.stackedRow]}>
-      {icon && <IconChip icon={icon} tone={tone} />}
+      {icon && isIconShown && <IconChip icon={icon} tone={tone} />}
       <View style={styles.body}>
         <View style={[styles.text, isStacked && styles.stackedText]}>
           <AppText isBold>{title}</AppText>
@@ -65,7 +70,7 @@ export function RowContent({
         </View>
         {trailing && <View style={isStacked ? layoutStyles.wrapRow : styles.trailing}>{trailing}</View>}
       </View>
-      {endIcon && !isStacked && <AppIcon name={endIcon} tone="neutral" />}
+      {endIcon && isEndIconShown && <AppIcon name={endIcon} tone="neutral" />}
     </View>
   );
 }
@@ -88,7 +93,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   // `trailing` wraps under the text if it would leave the text less than flexBasis.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },
   stackedText: { flexBasis: '100%' },
-  trailing: { alignItems: 'flex-end', gap: 2 },
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

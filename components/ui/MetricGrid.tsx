@@ -55,7 +55,7 @@ const useStyles = createThemedStyles((theme) => ({
     maxWidth: '100%',
     gap: 1,
     paddingLeft: SPACING.card,
-    paddingRight: 2,
+    paddingRight: 5,
     paddingVertical: SPACING.gap,
     borderColor: theme.border,
     borderTopWidth: 1,

@@ -25,7 +25,9 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const segmentStyle = useIsLayoutStacked() ? styles.wrappingSegment : layoutStyles.fill;
+  const isColumn = useIsLayoutStacked() && options.length > 2;
+  // Segments are equally wide unless a label needs more than this share.
+  const minWidth = isColumn ? '100%' : (`${90 / options.length}%` as const);
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -38,7 +40,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={segmentStyle}
+            style={[styles.segment, { minWidth }]}
           >
             <View style={[styles.content, isSelected && styles.selected]}>
               {option.icon && <AppIcon name={option.icon} size={16} tone={tone} />}
@@ -62,7 +64,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.tones.neutral.tint,
   },
-  wrappingSegment: { flexGrow: 1 },
+  segment: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { joinDetails } from '@/lib/utils/format-text';
 import { AppText } from './AppText';
 import { useIsLayoutStacked } from './TextScaleProvider';
 
-export type TableCell = { column: string; value: string; tone?: Tone };
+type TableCell = { column: string; value: string; tone?: Tone };
 
 /** The column names of a three-column table. A stacked `TableRow` repeats them instead. */
 export function TableHeader({ columns }: { columns: readonly [string, string, string] }): ReactElement {
@@ -48,7 +48,9 @@ export function TableRow({ label, note, cells }: TableRowProps): ReactElement {
         isStacked ? (
           <View key={column} style={layoutStyles.spreadRow}>
             <AppText tone="neutral">{column}</AppText>
-            <AppText tone={tone}>{value}</AppText>
+            <AppText tone={tone} style={styles.stackedValue}>
+              {value}
+            </AppText>
           </View>
         ) : (
           <AppText key={column} tone={tone} isTabular style={COLUMN_STYLES[index + 1]}>
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
+  stackedValue: { marginLeft: 'auto' },
   labelColumn: { flexGrow: 1, flexBasis: 72 },
   middleColumn: { minWidth: '18%', textAlign: 'right' },
   lastColumn: { minWidth: '35%', paddingLeft: 6, textAlign: 'right' },

@@ -19,7 +19,7 @@ export function TextButton({
   return (
     <ScalePressable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button}>
       {icon && <AppIcon name={icon} size={17} tone="primary" />}
-      <AppText variant="label" tone="primary" style={layoutStyles.shrink}>
+      <AppText variant="label" tone="primary" isCentered style={layoutStyles.shrink}>
         {label}
       </AppText>
     </ScalePressable>

@@ -4,7 +4,7 @@ import { createRange } from '@/lib/utils/collections';
 import { RuleViolationError } from './rule-violation';
 
 /** Returns the form in which unit labels must be unique within a building. */
-export function normalizeUnitLabel(label: string): string {
+function normalizeUnitLabel(label: string): string {
   return label.normalize('NFKC').trim();
 }
 
