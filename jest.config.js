@@ -28,8 +28,9 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   // The first screen test of a run compiles React Native.
-  testTimeout: 180_000,
-  workerIdleMemoryLimit: '2GB',
+  testTimeout: 600_000,
+  // A worker with a larger heap can exceed the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     { displayName: 'logic', testMatch: ['<rootDir>/test/**/*.test.ts'], moduleNameMapper },
     createPlatformProject('ios'),
