@@ -2,15 +2,15 @@ import { addMonthsToDate, listMonthEnds } from '@/lib/utils/dates';
 import type { IsoDate } from '@/types/common';
 import type { TrendRange } from '@/types/occupancy';
 
-/** Returns the month ends that a trend samples. The last one is always that of the current month. */
+/** Returns the month ends that a trend samples. The last one is that of the month of `endDate`. */
 export function listTrendDates(
   range: TrendRange,
   firstTenancyDate: IsoDate | null,
-  today: IsoDate,
+  endDate: IsoDate,
 ): IsoDate[] {
-  if (range !== 'all') return listMonthEnds(addMonthsToDate(today, 1 - range), today);
+  if (range !== 'all') return listMonthEnds(addMonthsToDate(endDate, 1 - range), endDate);
   return listMonthEnds(
-    firstTenancyDate !== null && firstTenancyDate < today ? firstTenancyDate : today,
-    today,
+    firstTenancyDate !== null && firstTenancyDate < endDate ? firstTenancyDate : endDate,
+    endDate,
   );
 }

@@ -80,7 +80,9 @@ export function createOccupancyRepository({ database }: RepositoryContext): Occu
       database.runExclusive(async (driver) => {
         const building = await findEntity(driver, 'buildings', buildingId);
         if (building === null) return null;
-        const dates = listTrendDates(range, await selectFirstTenancyDate(driver, buildingId), today);
+        const firstTenancyDate = range === 'all' ? await selectFirstTenancyDate(driver, buildingId) : null;
+        const endDate = building.soldDate !== null && building.soldDate < today ? building.soldDate : today;
+        const dates = listTrendDates(range, firstTenancyDate, endDate);
         const dateRange = { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today };
         const getSource = await loadOccupancySources(driver, dateRange, buildingId);
         return { building, points: calculateOccupancySeries(getSource(buildingId), dates) };

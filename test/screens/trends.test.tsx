@@ -41,3 +41,15 @@ test('a building without units displays a dash and no chart', async () => {
   expect(getMetric('Occupancy').getByText('—')).toBeVisible();
   expect(screen.queryByLabelText(/by month/)).toBeNull();
 });
+
+test('the range of a sold building ends with the month of its sale', async () => {
+  const buildings = [buildBuilding({ ownershipStatus: 'sold', soldDate: '2025-05-10' })];
+  await renderApp({ ...VACANT_NOTEBOOK, buildings, tenancies: [buildTenancy()] }, TRENDS_PATH);
+
+  await chooseOption('All');
+
+  expect(listControlLabels(/Rent roll ¥/, 'group')).toEqual([
+    'May 2025 · Occupancy 50% · Rent roll ¥60,000',
+    'Apr 2025 · Occupancy 50% · Rent roll ¥60,000',
+  ]);
+});
