@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { EquipmentSections } from '@/components/equipment/EquipmentSections';
 import { RecentEventsSection } from '@/components/events/RecentEventsSection';
 import { ScenariosSection } from '@/components/scenarios/ScenariosSection';
+import { DeferredContent } from '@/components/screen/DeferredContent';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -56,9 +57,11 @@ function BuildingDetail({ overview }: { overview: BuildingOverview }): ReactElem
       <BuildingFigures overview={overview} />
       <UnitTilesSection buildingId={building.id} units={units} />
       <EquipmentSections buildingId={building.id} />
-      <RecentEventsSection scope={{ buildingId: building.id }} scopeName={building.name} />
-      <ScenariosSection buildingId={building.id} />
-      <BuildingFacts building={building} />
+      <DeferredContent>
+        <RecentEventsSection scope={{ buildingId: building.id }} scopeName={building.name} />
+        <ScenariosSection buildingId={building.id} />
+        <BuildingFacts building={building} />
+      </DeferredContent>
     </Screen>
   );
 }

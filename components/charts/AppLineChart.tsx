@@ -26,6 +26,8 @@ export function AppLineChart({
 }: AppLineChartProps): ReactElement {
   const { tones, card } = useTheme();
   const color = tones[tone].graphic;
+  // chart-kit builds a numeric x scale in linear time, and a scale of labels in quadratic time.
+  const data = points.map(({ value }, index) => ({ index, value }));
   const series = [
     {
       yKey: 'value' as const,
@@ -45,8 +47,9 @@ export function AppLineChart({
     <LineChart
       {...useChartLayout()}
       accessibilityLabel={accessibilityLabel}
-      data={points}
-      xKey="label"
+      data={data}
+      xKey="index"
+      formatXLabel={(_value, index) => points[index]?.label ?? ''}
       series={series}
       yDomain={isPercentage ? ZERO_TO_HUNDRED_DOMAIN : getValueDomain(points)}
       formatYLabel={isPercentage ? formatPercent : formatCompactNumber}

@@ -3,7 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { openEquipmentDetail, openEquipmentForm } from '@/components/equipment/equipment-routes';
 import { formatEquipmentName } from '@/components/equipment/equipment-text';
 import { EquipmentBoundary } from '@/components/equipment/EquipmentBoundary';
-import { buildSectionEntries, SectionListScreen } from '@/components/screen/SectionListScreen';
+import {
+  buildContentEntry,
+  buildSectionEntries,
+  SectionListScreen,
+} from '@/components/screen/SectionListScreen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ValueRow } from '@/components/ui/ValueRow';
@@ -61,17 +65,18 @@ function Forecast({ equipment: { building, items } }: { equipment: BuildingEquip
       title="Repair forecast"
       subtitle={joinDetails(building.name, 'replacements at today’s prices')}
       header={
-        <>
-          <SegmentedControl
-            accessibilityLabel="Period"
-            options={PERIOD_OPTIONS}
-            value={yearCount}
-            onChange={setYearCount}
-          />
-          <ForecastCard forecast={forecast} />
-        </>
+        <SegmentedControl
+          accessibilityLabel="Period"
+          options={PERIOD_OPTIONS}
+          value={yearCount}
+          onChange={setYearCount}
+        />
       }
-      entries={[...yearEntries, ...excludedEntries]}
+      entries={[
+        buildContentEntry('chart', <ForecastCard forecast={forecast} />),
+        ...yearEntries,
+        ...excludedEntries,
+      ]}
     />
   );
 }

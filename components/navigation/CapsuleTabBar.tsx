@@ -8,7 +8,7 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme-context';
 import { RADII, SHADOWS, SPACING } from '@/lib/theme/tokens';
 
-import { TABS } from './tabs';
+import { type Tab, TABS } from './tabs';
 
 // The largest scale at which four labels fit a 320 dp screen.
 const MAX_LABEL_SCALE = 1.15;
@@ -17,45 +17,60 @@ const MAX_LABEL_SCALE = 1.15;
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const theme = useTheme();
   const styles = useStyles();
-
-  function selectTab(routeName: string, index: number): void {
-    // On tabPress the focused tab's stack pops to its root, or scrolls to the top if already there.
-    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(routeName);
-  }
-
   return (
     <View style={[styles.positioner, { bottom: insets.bottom + SPACING.gap }]}>
       <View role="tablist" style={styles.capsule}>
-        {TABS.map(({ routeName, label, icon, activeIcon }, index) => {
-          const isActive = index === state.index;
-          const color = isActive ? theme.textOnFill : theme.tones.neutral.text;
-          return (
-            <ScalePressable
-              key={routeName}
-              role={TAB_ROLE}
-              aria-selected={isActive}
-              accessibilityLabel={label}
-              onPress={() => selectTab(routeName, index)}
-              style={[styles.tab, isActive && styles.activeTab]}
-            >
-              <AppIcon name={isActive ? activeIcon : icon} size={21} color={color} />
-              <AppText
-                variant="caption"
-                isBold
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                style={{ color }}
-              >
-                {label}
-              </AppText>
-            </ScalePressable>
-          );
-        })}
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            routeKey={state.routes[index]?.key}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
+  tab: Tab;
+  routeKey: string | undefined;
+  isActive: boolean;
+};
+
+function TabButton({ tab, routeKey, isActive, navigation }: TabButtonProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  const color = isActive ? theme.textOnFill : theme.tones.neutral.text;
+
+  function selectTab(): void {
+    // On tabPress the focused tab's stack pops to its root, or scrolls to the top if already there.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive) navigation.navigate(tab.routeName);
+  }
+
+  return (
+    <ScalePressable
+      role={TAB_ROLE}
+      aria-selected={isActive}
+      accessibilityLabel={tab.label}
+      onPress={selectTab}
+      style={[styles.tab, isActive && styles.activeTab]}
+    >
+      <AppIcon name={isActive ? tab.activeIcon : tab.icon} size={21} color={color} />
+      <AppText
+        variant="caption"
+        isBold
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={{ color }}
+      >
+        {tab.label}
+      </AppText>
+    </ScalePressable>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { IconName } from '@/types/presentation';
 
-type Tab = { routeName: string; label: string; icon: IconName; activeIcon: IconName };
+export type Tab = { routeName: string; label: string; icon: IconName; activeIcon: IconName };
 
 export const TABS: readonly Tab[] = [
   {

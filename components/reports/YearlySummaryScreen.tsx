@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/screen/DeferredContent';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { SelectChip } from '@/components/ui/SelectChip';
@@ -52,7 +53,9 @@ export function YearlySummaryScreen({
           <SummaryFigures summary={summary} />
           <CategorySpendingSection summary={summary} recordsPath={recordsPath} />
           {summary.current.totalSpent + summary.previous.totalSpent > 0 && (
-            <MonthlySpendingSection summary={summary} recordsPath={recordsPath} />
+            <DeferredContent>
+              <MonthlySpendingSection summary={summary} recordsPath={recordsPath} />
+            </DeferredContent>
           )}
         </Screen>
       )}

@@ -4,11 +4,20 @@ import { FormSection } from '@/components/form/FormSection';
 import { NumberField } from '@/components/form/NumberField';
 import { useEntityForm, useFieldValue } from '@/components/form/use-entity-form';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
-import { buildSectionEntries, SectionListScreen } from '@/components/screen/SectionListScreen';
+import {
+  buildContentEntry,
+  buildSectionEntries,
+  type ListEntry,
+  SectionListScreen,
+} from '@/components/screen/SectionListScreen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { forecastRepairs } from '@/lib/domain/repair-forecast';
-import { getProjectionYearCount, projectScenario } from '@/lib/domain/scenario-projection';
+import {
+  getProjectionYearCount,
+  type ProjectedYear,
+  projectScenario,
+} from '@/lib/domain/scenario-projection';
 import { useBuildingEquipment } from '@/lib/hooks/use-equipment';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { useToday } from '@/lib/hooks/use-today';
@@ -40,7 +49,6 @@ function Projection({
 }: ScenarioViewProps & { equipment: EquipmentDetail[] }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const today = useToday();
-  const firstCalendarYear = getYear(today);
   const [isForecastSubtracted, setIsForecastSubtracted] = useState(false);
   const form = useEntityForm({
     schema: declineSchema,
@@ -69,39 +77,44 @@ function Projection({
       title="Year by year"
       subtitle={input.name}
       header={
-        <>
-          <FormSection>
-            <NumberField
-              form={form}
-              name="annualRentDeclinePct"
-              label="Yearly rent decline"
-              termId="rent-decline"
-              suffix="%"
-              maxFractionDigits={3}
-            />
-            <SwitchRow
-              label="Subtract the repair forecast"
-              hint={
-                forecast.totalCost > 0
-                  ? `${formatMoney(forecast.totalCost)} over ${forecast.years.length} years`
-                  : 'Nothing is forecast for this building yet.'
-              }
-              value={isForecastSubtracted}
-              onChange={setIsForecastSubtracted}
-            />
-          </FormSection>
-          {years.length > 0 && <ShortfallCard years={years} firstCalendarYear={firstCalendarYear} />}
-          {years.length > 0 && <ProjectionCharts years={years} firstCalendarYear={firstCalendarYear} />}
-        </>
+        <FormSection>
+          <NumberField
+            form={form}
+            name="annualRentDeclinePct"
+            label="Yearly rent decline"
+            termId="rent-decline"
+            suffix="%"
+            maxFractionDigits={3}
+          />
+          <SwitchRow
+            label="Subtract the repair forecast"
+            hint={
+              forecast.totalCost > 0
+                ? `${formatMoney(forecast.totalCost)} over ${forecast.years.length} years`
+                : 'Nothing is forecast for this building yet.'
+            }
+            value={isForecastSubtracted}
+            onChange={setIsForecastSubtracted}
+          />
+        </FormSection>
       }
-      entries={buildSectionEntries({
-        key: 'years',
-        heading: <Section title="Each year" termId="principal" />,
-        items: years,
-        renderItem: (year) => (
-          <ProjectedYearRow year={year} calendarYear={firstCalendarYear + year.yearNumber - 1} />
-        ),
-      })}
+      entries={buildProjectionEntries(years, getYear(today))}
     />
   );
+}
+
+function buildProjectionEntries(years: readonly ProjectedYear[], firstCalendarYear: number): ListEntry[] {
+  if (years.length === 0) return [];
+  return [
+    buildContentEntry('shortfall', <ShortfallCard years={years} firstCalendarYear={firstCalendarYear} />),
+    buildContentEntry('charts', <ProjectionCharts years={years} firstCalendarYear={firstCalendarYear} />),
+    ...buildSectionEntries({
+      key: 'years',
+      heading: <Section title="Each year" termId="principal" />,
+      items: years,
+      renderItem: (year) => (
+        <ProjectedYearRow year={year} calendarYear={firstCalendarYear + year.yearNumber - 1} />
+      ),
+    }),
+  ];
 }

@@ -7,6 +7,7 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { setFieldValue } from '@/components/form/use-entity-form';
+import { DeferredContent } from '@/components/screen/DeferredContent';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
@@ -19,7 +20,7 @@ export function ScenarioFields({
 }: ScenarioFormProps & { lastYearSpending?: number }): ReactElement {
   const formatMoney = useMoneyFormatter();
   return (
-    <>
+    <DeferredContent>
       <FormSection>
         <TextField form={form} name="name" label="Name" isRequired />
       </FormSection>
@@ -83,6 +84,6 @@ export function ScenarioFields({
           <NumberField form={form} name="termYears" label="Term" isRequired suffix="years" />
         </FieldRow>
       </FormSection>
-    </>
+    </DeferredContent>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 
 import { FadeInView } from '@/components/ui/FadeInView';
@@ -14,12 +14,14 @@ const CONTENT_POSITION_CONFIG = { disabled: true };
 
 // The height of the rows that are mounted outside the viewport.
 const DRAW_DISTANCE = 250;
+// By default the first rows are mounted two at a time, with a layout pass after each pair.
+const FIRST_RENDER_CONFIG = { initialDrawBatchSize: 10 };
 
 export type ListScreenProps<Item> = ScreenHeaderProps &
   Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached'> & {
     /** Content between the title and the first item. */
     header?: ReactNode;
-    footer?: ReactElement | null;
+
     emptyContent?: ReactElement | null;
   };
 
@@ -30,7 +32,6 @@ export function ListScreen<Item>({
   actions,
   isTabRoot,
   header,
-  footer,
   emptyContent,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
@@ -38,6 +39,7 @@ export function ListScreen<Item>({
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  const areFirstRowsDisplayed = useDeferredValue(Boolean(listProps.data?.length), false);
   return (
     <ScreenFrame {...headerProps} isTitleHidden={isTitleHidden}>
       <FadeInView>
@@ -48,7 +50,8 @@ export function ListScreen<Item>({
           keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
           onEndReachedThreshold={2}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={areFirstRowsDisplayed ? DRAW_DISTANCE : 0}
+          overrideProps={FIRST_RENDER_CONFIG}
           maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
           ListHeaderComponent={
             <View style={[layoutStyles.stack, layoutStyles.listItem]}>
@@ -56,7 +59,7 @@ export function ListScreen<Item>({
               {header}
             </View>
           }
-          ListFooterComponent={footer}
+
           ListEmptyComponent={emptyContent}
         />
       </FadeInView>

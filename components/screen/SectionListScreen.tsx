@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/AppCard';
@@ -17,6 +17,18 @@ type SectionDefinition<Item> = {
   /** Whether `renderItem` returns a whole card instead of a row of the section's card. */
   hasSeparateCards?: boolean;
 };
+
+/**
+ * Returns an entry that is never recycled. Tall content belongs here instead of in the header, because
+ * FlashList mounts a full viewport of rows below the header, however tall the header is.
+ */
+export function buildContentEntry(key: string, content: ReactNode): ListEntry {
+  return {
+    key,
+    type: key,
+    renderEntry: () => <View style={[layoutStyles.stack, layoutStyles.listItem]}>{content}</View>,
+  };
+}
 
 /** Returns the entries of a heading and its items, or no entries if `items` is empty. */
 export function buildSectionEntries<Item>({

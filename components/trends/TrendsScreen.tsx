@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ListScreen } from '@/components/screen/ListScreen';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
+import {
+  buildContentEntry,
+  buildSectionEntries,
+  SectionListScreen,
+} from '@/components/screen/SectionListScreen';
 import { AppButton } from '@/components/ui/AppButton';
-import { CardSegment, DividedCard } from '@/components/ui/AppCard';
+import { DividedCard } from '@/components/ui/AppCard';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { MetricGrid } from '@/components/ui/MetricGrid';
+import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TableHeader, TableRow } from '@/components/ui/TableRow';
 import { useOccupancyTrend } from '@/lib/hooks/use-buildings';
@@ -36,25 +41,36 @@ export function TrendsScreen({ buildingId }: { buildingId: string }): ReactEleme
         points[0]?.unitCount === 0 ? (
           <NoUnitsScreen building={building} />
         ) : (
-          <ListScreen
+          <SectionListScreen
             title="Trends"
-            subtitle={joinDetails(building.name, 'values on the last day of each month')}
-            header={
-              <>
-                <SegmentedControl
-                  accessibilityLabel="Period"
-                  options={RANGE_OPTIONS}
-                  value={range}
-                  onChange={setRange}
-                />
-                <TrendCharts key={points.length} points={points} />
-              </>
-            }
-            data={[...points].reverse()}
-            keyExtractor={({ date }) => date}
-            renderItem={({ item, index }) => (
-              <MonthRow point={item} isFirst={index === 0} isLast={index === points.length - 1} />
+            subtitle={joinDetails(
+              building.name,
+              building.soldDate === null
+                ? 'values on the last day of each month'
+                : 'month-end values until its sale',
             )}
+            header={
+              <SegmentedControl
+                accessibilityLabel="Period"
+                options={RANGE_OPTIONS}
+                value={range}
+                onChange={setRange}
+              />
+            }
+            entries={[
+              buildContentEntry('charts', <TrendCharts key={points.length} points={points} />),
+              ...buildSectionEntries<OccupancyPoint | 'header'>({
+                key: 'months',
+                heading: <Section title="Each month" />,
+                items: ['header', ...[...points].reverse()],
+                renderItem: (item) =>
+                  item === 'header' ? (
+                    <TableHeader columns={['Month', 'Occupancy', 'Rent roll']} />
+                  ) : (
+                    <MonthRow point={item} />
+                  ),
+              }),
+            ]}
           />
         )
       }
@@ -62,35 +78,18 @@ export function TrendsScreen({ buildingId }: { buildingId: string }): ReactEleme
   );
 }
 
-function MonthRow({
-  point,
-  isFirst,
-  isLast,
-}: {
-  point: OccupancyPoint;
-  isFirst: boolean;
-  isLast: boolean;
-}): ReactElement {
+function MonthRow({ point }: { point: OccupancyPoint }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const today = useToday();
   return (
-    <>
-      {isFirst && (
-        <CardSegment isFirst isLast={false}>
-          <TableHeader columns={['Month', 'Occupancy', 'Rent roll']} />
-        </CardSegment>
-      )}
-      <CardSegment isFirst={false} isLast={isLast}>
-        <TableRow
-          label={formatDate(point.date, 'monthYear')}
-          note={point.date >= today ? 'Scheduled' : undefined}
-          cells={[
-            { column: 'Occupancy', value: formatPercent(point.occupancyRatePct) },
-            { column: 'Rent roll', value: formatMoney(point.rentRoll) },
-          ]}
-        />
-      </CardSegment>
-    </>
+    <TableRow
+      label={formatDate(point.date, 'monthYear')}
+      note={point.date >= today ? 'Scheduled' : undefined}
+      cells={[
+        { column: 'Occupancy', value: formatPercent(point.occupancyRatePct) },
+        { column: 'Rent roll', value: formatMoney(point.rentRoll) },
+      ]}
+    />
   );
 }
 

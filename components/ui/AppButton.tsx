@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 import type { Theme } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/theme-context';
 import { RADII, SPACING } from '@/lib/theme/tokens';
@@ -10,6 +11,9 @@ import type { IconName } from '@/types/presentation';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
+
+// A fast operation completes without displaying the spinner.
+const SPINNER_DELAY_MS = 400;
 
 type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'destructive';
 
@@ -29,6 +33,7 @@ export function AppButton({
   isBusy = false,
 }: AppButtonProps): ReactElement {
   const { color, backgroundColor, borderColor = backgroundColor } = getButtonColors(useTheme(), variant);
+  const isSpinnerShown = useDebouncedValue(isBusy, SPINNER_DELAY_MS) && isBusy;
   return (
     <ScalePressable
       accessibilityLabel={label}
@@ -36,8 +41,8 @@ export function AppButton({
       onPress={onPress}
       style={[styles.button, { backgroundColor, borderColor }]}
     >
-      {isBusy && <ActivityIndicator aria-hidden size={16} color={color} />}
-      {icon && !isBusy && <AppIcon name={icon} color={color} />}
+      {isSpinnerShown && <ActivityIndicator aria-hidden size={16} color={color} />}
+      {icon && !isSpinnerShown && <AppIcon name={icon} color={color} />}
       <AppText isBold isCentered style={[styles.label, { color }]}>
         {label}
       </AppText>

@@ -1,13 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text } from 'react-native-paper';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Tone } from '@/lib/theme/colors';
-import { useTheme } from '@/lib/theme/theme-context';
+import { createThemedStyles } from '@/lib/theme/theme-context';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/lib/theme/tokens';
 
 type AppTextProps = TextProps & {
-  children: ReactNode;
   variant?: keyof typeof TEXT_VARIANTS;
   /** Defaults to the theme's text colour. Secondary text uses `neutral`. */
   tone?: Tone;
@@ -26,14 +24,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       style={[
-        styles[variant],
         styles.base,
-        tone && { color: theme.tones[tone].text },
+        styles[variant],
+        colorStyles[tone ?? 'default'],
         isBold && styles.bold,
         isTabular && styles.tabular,
         isCentered && styles.centered,
@@ -45,8 +43,19 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
-  base: { maxWidth: '100%' },
+  base: { maxWidth: '100%', textAlign: 'left' },
   bold: { fontFamily: FONT_FAMILIES.semibold },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
+
+const useColorStyles = createThemedStyles(({ text, tones }) => ({
+  default: { color: text },
+  primary: { color: tones.primary.text },
+  success: { color: tones.success.text },
+  warning: { color: tones.warning.text },
+  danger: { color: tones.danger.text },
+  info: { color: tones.info.text },
+  accent: { color: tones.accent.text },
+  neutral: { color: tones.neutral.text },
+}));

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RecentEventsSection } from '@/components/events/RecentEventsSection';
+import { DeferredContent } from '@/components/screen/DeferredContent';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { CurrentTenancyCard } from '@/components/tenancies/CurrentTenancyCard';
@@ -46,11 +47,13 @@ function UnitDetailContent({ detail }: { detail: UnitDetail }): ReactElement {
       <CurrentTenancyCard detail={detail} />
       <TenancyActions unit={unit} />
       {histories.length > 0 && <TenancyHistorySection histories={histories} />}
-      {histories.length > 0 && <RentHistorySection histories={histories} />}
-      <RecentEventsSection
-        scope={{ buildingId: building.id, unitId: unit.id }}
-        scopeName={formatUnitLocation(detail)}
-      />
+      <DeferredContent>
+        {histories.length > 0 && <RentHistorySection histories={histories} />}
+        <RecentEventsSection
+          scope={{ buildingId: building.id, unitId: unit.id }}
+          scopeName={formatUnitLocation(detail)}
+        />
+      </DeferredContent>
     </Screen>
   );
 }

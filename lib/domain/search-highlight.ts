@@ -40,7 +40,7 @@ function markClusters(text: string, searchTerms: readonly string[]): TextSegment
   const clusterByOffset: TextSegment[] = [];
   let normalizedText = '';
   for (const cluster of clusters) {
-    normalizedText += normalizeSearchText(cluster.text);
+    normalizedText += normalizeCluster(cluster.text);
     while (clusterByOffset.length < normalizedText.length) clusterByOffset.push(cluster);
   }
   for (const term of searchTerms) {
@@ -51,6 +51,15 @@ function markClusters(text: string, searchTerms: readonly string[]): TextSegment
     }
   }
   return clusters;
+}
+
+// String.prototype.normalize is a native call in Hermes, and a language has few distinct clusters.
+const normalizedClusterCache = new Map<string, string>();
+
+function normalizeCluster(cluster: string): string {
+  const normalizedCluster = normalizedClusterCache.get(cluster) ?? normalizeSearchText(cluster);
+  normalizedClusterCache.set(cluster, normalizedCluster);
+  return normalizedCluster;
 }
 
 function mergeSegments(segments: readonly TextSegment[]): TextSegment[] {

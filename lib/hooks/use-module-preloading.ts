@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Svg } from 'react-native-svg';
 
 import { eventInputSchema } from '@/lib/validations/event';
 
@@ -12,6 +14,8 @@ const PRELOAD_INTERVAL_MS = 150;
 const MODULE_LOADERS = [
   () => eventInputSchema,
   () => useForm,
+  () => KeyboardAwareScrollView,
+  () => Svg,
   () => LineChart,
   () => GestureDetector,
   () => BottomSheet,

@@ -1,15 +1,14 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
-import { configureFonts, DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './colors';
-import { FONT_FAMILIES } from './tokens';
 
 // Paper's Babel plugin has no path for MD3DarkTheme, so importing it would bundle every Paper component.
 export function buildPaperTheme(theme: Theme): MD3Theme {
   return {
     ...DefaultPaperTheme,
     dark: theme.colorScheme === 'dark',
-    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 } }),
+
     colors: {
       ...DefaultPaperTheme.colors,
       primary: theme.tones.primary.text,

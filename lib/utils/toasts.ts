@@ -4,9 +4,11 @@ import { toast } from 'sonner-native';
 import { RuleViolationError } from '@/lib/domain/rule-violation';
 
 const ERROR_TOAST_DURATION_MS = 6000;
+// Mounting a toast would delay the closing of a form and the update of the screen under it.
+const SUCCESS_TOAST_DELAY_MS = 300;
 
 export function showSuccessToast(message: string): void {
-  toast.success(message);
+  setTimeout(() => toast.success(message), SUCCESS_TOAST_DELAY_MS);
   announceOnIos(message);
 }
 
