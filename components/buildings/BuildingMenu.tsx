@@ -5,6 +5,7 @@ import { buildEventImportMenuItem } from '@/components/csv-import/import-routes'
 import { navigateBack } from '@/components/screen/navigate-back';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useConfirmedDeletion } from '@/components/ui/use-confirmed-deletion';
+import { getUnitBatchPath } from '@/components/units/unit-routes';
 import { useShareRentRollCsv } from '@/lib/hooks/use-csv-sharing';
 import type { Building } from '@/types/building';
 
@@ -27,7 +28,7 @@ export function BuildingMenu({ building }: { building: Building }): ReactElement
           label: 'Add several units',
           description: 'Floors × units per floor',
           icon: 'view-grid-plus',
-          onPress: () => router.navigate(`/forms/unit/batch?buildingId=${building.id}`),
+          onPress: () => router.navigate(getUnitBatchPath(building.id)),
         },
         {
           label: 'Import rent roll',

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getNewMoveInPath } from '@/components/tenancies/tenancy-routes';
 import { AttentionCard } from '@/components/ui/AttentionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { getUnitBatchPath } from '@/components/units/unit-routes';
 import type { BuildingOverview } from '@/types/occupancy';
 import type { IconName } from '@/types/presentation';
 
@@ -33,7 +35,7 @@ function findNextStep({ building, units, hasTenancies, hasEquipment }: BuildingO
       icon: 'door',
       title: 'Next: add the units',
       subtitle: 'Step 1 of 3 · whole floors at once',
-      path: `/forms/unit/batch?buildingId=${building.id}`,
+      path: getUnitBatchPath(building.id),
     };
   }
   if (!hasTenancies) {
@@ -41,7 +43,7 @@ function findNextStep({ building, units, hasTenancies, hasEquipment }: BuildingO
       icon: 'account-plus',
       title: 'Next: add the tenants',
       subtitle: 'Step 2 of 3 · one unit after another',
-      path: `/forms/move-in/new?unitId=${firstUnit.id}`,
+      path: getNewMoveInPath(firstUnit.id),
     };
   }
   if (!hasEquipment) {

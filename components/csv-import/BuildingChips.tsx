@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { PickerChip } from '@/components/ui/PickerChip';
 import { useCollapsedItems } from '@/components/ui/use-collapsed-items';
 import { buildBuildingOptions } from '@/lib/utils/select-options';
 import type { Building } from '@/types/building';
 import type { CsvImportOptions, CsvPreview } from '@/types/csv-import';
 
 import { abbreviateCell } from './import-text';
-import { PickerChip } from './PickerChip';
 
 /** The props of each part of the preview that displays or changes an option. */
 export type PreviewControlProps = {

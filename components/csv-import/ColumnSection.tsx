@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PickerChip } from '@/components/ui/PickerChip';
 import { Section } from '@/components/ui/Section';
 import { reassignColumn } from '@/lib/csv/csv-columns';
 import { CSV_FORMATS, findFieldDefinition } from '@/lib/csv/csv-formats';
@@ -11,7 +12,6 @@ import type { CsvImportOptions } from '@/types/csv-import';
 import type { SelectOption } from '@/types/presentation';
 
 import { abbreviateCell, IMPORT_TEXT } from './import-text';
-import { PickerChip } from './PickerChip';
 
 const MAX_LABEL_LENGTH = 24;
 

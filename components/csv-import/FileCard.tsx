@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DividedCard } from '@/components/ui/AppCard';
 import { RowContent } from '@/components/ui/ListRow';
 import { type Metric, MetricGrid } from '@/components/ui/MetricGrid';
+import { PickerChip } from '@/components/ui/PickerChip';
 import { TextButton } from '@/components/ui/TextButton';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { SPACING } from '@/lib/theme/tokens';
@@ -12,7 +13,6 @@ import type { CsvImportOptions, CsvPreview } from '@/types/csv-import';
 
 import { BuildingChips, type PreviewControlProps } from './BuildingChips';
 import { DATE_ORDER_OPTIONS, ENCODING_OPTIONS } from './import-text';
-import { PickerChip } from './PickerChip';
 
 type FileCardProps = Omit<PreviewControlProps, 'preview'> & {
   fileName: string;

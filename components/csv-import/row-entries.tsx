@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { buildSectionEntries, type ListEntry } from '@/components/screen/SectionListScreen';
 import { AppText } from '@/components/ui/AppText';
-import { CountedChipFilter } from '@/components/ui/CountedChipFilter';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { Section } from '@/components/ui/Section';
 import { layoutStyles } from '@/lib/theme/layout-styles';
@@ -51,12 +51,7 @@ export function buildRowEntries(
           title="Rows"
           detail={emptyRowCount > 0 ? `${formatCount(emptyRowCount, 'empty row')} skipped` : undefined}
         >
-          <CountedChipFilter
-            accessibilityLabel="Rows"
-            options={groups}
-            value={group.value}
-            onChange={onSelectGroup}
-          />
+          <ChipGroup label="Rows" options={groups} value={group.value} onChange={onSelectGroup} />
           <AppText variant="secondary" tone="neutral">
             {group.hint}
           </AppText>

@@ -3,14 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { CardSegment } from '@/components/ui/AppCard';
 import { NoMatchesMessage } from '@/components/ui/EmptyMessage';
-import { HeaderButton } from '@/components/ui/HeaderButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { matchesSearchTerms, splitSearchTerms } from '@/lib/domain/search-text';
-import { formatCount } from '@/lib/utils/format-number';
-import { joinDetails } from '@/lib/utils/format-text';
 import type { BuildingEquipment } from '@/types/health';
 
-import { openNewEquipmentForm } from './equipment-routes';
+import { buildEquipmentHeader } from './equipment-header';
 import { formatEquipmentName } from './equipment-text';
 import { EquipmentBoundary } from './EquipmentBoundary';
 import { EquipmentRow } from './EquipmentRow';
@@ -30,15 +27,7 @@ function EquipmentList({ equipment: { building, items } }: { equipment: Building
   return (
     <ListScreen
       title="Equipment"
-      subtitle={joinDetails(building.name, formatCount(items.length, 'item'))}
-      actions={
-        <HeaderButton
-          icon="plus"
-          accessibilityLabel="Add equipment"
-          isPrimary
-          onPress={() => openNewEquipmentForm(building.id)}
-        />
-      }
+      {...buildEquipmentHeader(building, items.length)}
       header={<SearchBox label="Search equipment" value={searchQuery} onChangeText={setSearchQuery} />}
       data={matches}
       keyExtractor={({ id }) => id}

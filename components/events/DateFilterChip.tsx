@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { DateField } from '@/components/form/DateField';
 import { FormDialog } from '@/components/form/FormDialog';
 import { useEntityForm } from '@/components/form/use-entity-form';
-import { SelectChip } from '@/components/ui/SelectChip';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { useToday } from '@/lib/hooks/use-today';
 import { getYear, getYearRange } from '@/lib/utils/dates';
 import { formatDate } from '@/lib/utils/format-date';
@@ -35,7 +35,7 @@ export function DateFilterChip({ range, onChange }: DateFilterProps): ReactEleme
 
   return (
     <>
-      <SelectChip
+      <FilterChip
         label="Dates"
         unfilteredLabel="Any date"
         options={options}

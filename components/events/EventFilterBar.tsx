@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { GlossaryHelpButton } from '@/components/glossary/GlossaryHelpButton';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { SelectChip } from '@/components/ui/SelectChip';
 import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
@@ -36,7 +36,7 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
       <SearchBox label="Search records" value={searchText} onChangeText={setSearchText} />
       <View style={layoutStyles.wrapRow}>
         {!scope.buildingId && (
-          <SelectChip
+          <FilterChip
             label="Building"
             unfilteredLabel="All buildings"
             options={buildBuildingOptions(buildings)}
@@ -45,7 +45,7 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
           />
         )}
         {!scope.type && (
-          <SelectChip
+          <FilterChip
             label="Type"
             unfilteredLabel="All types"
             options={TYPE_OPTIONS}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
+import { getLinkedFormPath } from '@/components/tenancies/tenancy-routes';
 import { isTenancyEventType } from '@/lib/domain/tenancy';
-import type { BuildingEvent, EventType, TenancyEventType } from '@/types/event';
+import type { BuildingEvent, EventType } from '@/types/event';
 
 /** The route parameters of the new-event form. */
 export type EventPrefill = {
@@ -12,12 +13,6 @@ export type EventPrefill = {
   title?: string;
 };
 
-const LINKED_FORM_PATHS: Record<TenancyEventType, string> = {
-  move_in: '/forms/move-in',
-  move_out: '/forms/move-out',
-  rent_change: '/forms/rent-change',
-};
-
 export function openNewEventForm(prefill: EventPrefill): void {
   router.navigate({ pathname: '/forms/event/new', params: prefill });
 }
@@ -25,5 +20,5 @@ export function openNewEventForm(prefill: EventPrefill): void {
 /** Opens a linked event in the form of its tenancy or rent change, and any other in the event form. */
 export function openEvent({ id, type, linkedId }: BuildingEvent): void {
   const isLinked = linkedId !== null && isTenancyEventType(type);
-  router.navigate(isLinked ? `${LINKED_FORM_PATHS[type]}/${linkedId}` : `/forms/event/${id}`);
+  router.navigate(isLinked ? getLinkedFormPath(type, linkedId) : `/forms/event/${id}`);
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { layoutStyles } from '@/lib/theme/layout-styles';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { SelectOption } from '@/types/presentation';
 
 import { FieldFrame } from './FieldFrame';
@@ -14,28 +12,21 @@ type ChipFieldProps<Input, Value> = FieldProps<Input> & {
   onSelect?: (value: Value) => void;
 };
 
-/** A single choice among options that are all visible. */
 export function ChipField<Input, Value>({
   options,
   onSelect,
   ...fieldProps
 }: ChipFieldProps<Input, Value>): ReactElement {
   const { value, setValue, errorMessage, containerRef } = useFormField(fieldProps);
-  const handleSelect = onSelect ?? setValue;
+  const selectedValue = options.find((option) => option.value === value)?.value ?? null;
   return (
     <FieldFrame {...fieldProps} errorMessage={errorMessage} containerRef={containerRef}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={layoutStyles.wrapRow}>
-        {options.map((option) => (
-          <ChoiceChip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => handleSelect(option.value)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={fieldProps.label}
+        options={options}
+        value={selectedValue}
+        onChange={onSelect ?? setValue}
+      />
     </FieldFrame>
   );
 }

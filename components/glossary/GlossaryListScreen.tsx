@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/screen/ListScreen';
 import { CardSegment } from '@/components/ui/AppCard';
-import { CountedChipFilter } from '@/components/ui/CountedChipFilter';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { NoMatchesMessage } from '@/components/ui/EmptyMessage';
 import { HighlightedText, SearchExcerpt } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -41,12 +41,7 @@ export function GlossaryListScreen(): ReactElement {
       header={
         <>
           <SearchBox label="Search terms" value={searchQuery} onChangeText={setSearchQuery} />
-          <CountedChipFilter
-            accessibilityLabel="Topic"
-            options={topicOptions}
-            value={topicFilter}
-            onChange={setTopicFilter}
-          />
+          <ChipGroup label="Topic" options={topicOptions} value={topicFilter} onChange={setTopicFilter} />
         </>
       }
       data={entries}

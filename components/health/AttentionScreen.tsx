@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { EventRow } from '@/components/events/EventRow';
@@ -12,6 +11,7 @@ import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { openUnitDetail } from '@/components/units/unit-routes';
 import { EVENT_TYPE_METADATA } from '@/lib/constants/event-metadata';
 import { useAttentionItems } from '@/lib/hooks/use-health';
 import { formatDate } from '@/lib/utils/format-date';
@@ -94,7 +94,7 @@ function ScheduledMoveRow({ move }: { move: ScheduledMove }): ReactElement {
       title={`${label} ${formatDate(move.date)}`}
       subtitle={joinDetails(move.buildingName, move.unitLabel, move.tenantName)}
       endIcon="chevron-right"
-      onPress={() => router.navigate(`/buildings/unit/${move.unitId}`)}
+      onPress={() => openUnitDetail(move.unitId)}
     />
   );
 }

@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { openNewEquipmentForm } from '@/components/equipment/equipment-routes';
+import { buildEquipmentHeader } from '@/components/equipment/equipment-header';
 import { EquipmentBoundary } from '@/components/equipment/EquipmentBoundary';
 import { buildSectionEntries, SectionListScreen } from '@/components/screen/SectionListScreen';
-import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Section } from '@/components/ui/Section';
 import { forecastRepairs } from '@/lib/domain/repair-forecast';
 import { useToday } from '@/lib/hooks/use-today';
-import { formatCount } from '@/lib/utils/format-number';
-import { joinDetails } from '@/lib/utils/format-text';
 import type { BuildingEquipment } from '@/types/health';
 
 import { ForecastCard } from './ForecastCard';
@@ -36,15 +33,7 @@ function HealthCheck({
   return (
     <SectionListScreen
       title="Health check"
-      subtitle={joinDetails(building.name, formatCount(items.length, 'item'))}
-      actions={
-        <HeaderButton
-          icon="plus"
-          accessibilityLabel="Add equipment"
-          isPrimary
-          onPress={() => openNewEquipmentForm(building.id)}
-        />
-      }
+      {...buildEquipmentHeader(building, items.length)}
       header={<HealthScoreCard health={health} />}
       entries={[
         ...buildSectionEntries({

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DeferredContent } from '@/components/screen/DeferredContent';
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
-import { SelectChip } from '@/components/ui/SelectChip';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { TextButton } from '@/components/ui/TextButton';
 import { buildYearlySummaryTable } from '@/lib/csv/yearly-summary-table';
 import { useShareCsv } from '@/lib/hooks/use-csv-sharing';
@@ -40,7 +40,7 @@ export function YearlySummaryScreen({
           actions={<ShareSummaryButton summary={summary} />}
         >
           <View style={layoutStyles.wrapRow}>
-            <SelectChip
+            <FilterChip
               label="Building"
               unfilteredLabel="All buildings"
               valueLabel={summary.selectedBuilding?.name ?? 'All buildings'}

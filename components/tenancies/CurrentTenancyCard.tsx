@@ -14,6 +14,8 @@ import { joinDetails } from '@/lib/utils/format-text';
 import type { IsoDate } from '@/types/common';
 import type { UnitDetail, UnitStatus } from '@/types/occupancy';
 
+import { getLinkedFormPath } from './tenancy-routes';
+
 export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const today = useToday();
@@ -25,7 +27,7 @@ export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactEle
           status="occupied"
           title={currentTenancy.tenantName ?? 'Current tenancy'}
           subtitle={describeElapsedTime(currentTenancy.startDate, today)}
-          path={`/forms/move-in/${currentTenancy.id}`}
+          path={getLinkedFormPath('move_in', currentTenancy.id)}
         />
       ) : (
         <VacancyRow detail={detail} />
@@ -45,7 +47,7 @@ export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactEle
           status="leaving"
           title={`Leaving ${formatDate(currentTenancy.endDate, 'dayMonth')}`}
           subtitle={currentTenancy.moveOutReason}
-          path={`/forms/move-out/${currentTenancy.id}`}
+          path={getLinkedFormPath('move_out', currentTenancy.id)}
         />
       )}
       {nextTenancy && (
@@ -53,7 +55,7 @@ export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactEle
           status="reserved"
           title={`Next tenant ${formatDate(nextTenancy.startDate, 'dayMonth')}`}
           subtitle={nextTenancy.tenantName}
-          path={`/forms/move-in/${nextTenancy.id}`}
+          path={getLinkedFormPath('move_in', nextTenancy.id)}
         />
       )}
     </DividedCard>

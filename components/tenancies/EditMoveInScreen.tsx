@@ -12,6 +12,7 @@ import type { TenancyDetail } from '@/types/occupancy';
 import type { MoveInInput } from '@/types/tenancy';
 
 import { MoveInFields, useMoveInForm } from './MoveInFields';
+import { getNewRentChangePath } from './tenancy-routes';
 import { useMoveOutConfirmation } from './use-move-out-confirmation';
 
 export function EditMoveInScreen({ tenancyId }: { tenancyId: string }): ReactElement {
@@ -66,7 +67,7 @@ function EditMoveInForm({ detail }: { detail: TenancyDetail }): ReactElement {
         icon="cash-sync"
         title="Add a rent change"
         message="The rent above is the rent at move-in."
-        onPress={() => router.replace(`/forms/rent-change/new?tenancyId=${tenancy.id}`)}
+        onPress={() => router.replace(getNewRentChangePath(tenancy.id))}
       />
     </FormScreen>
   );

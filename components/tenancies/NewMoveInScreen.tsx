@@ -15,6 +15,7 @@ import type { UnitDetail } from '@/types/occupancy';
 import type { MoveInInput } from '@/types/tenancy';
 
 import { MoveInFields, useMoveInForm } from './MoveInFields';
+import { getNewMoveInPath } from './tenancy-routes';
 
 export function NewMoveInScreen({ unitId }: { unitId: string }): ReactElement {
   return (
@@ -40,7 +41,7 @@ function NewMoveInForm({ detail }: { detail: UnitDetail }): ReactElement {
   });
   const recordMoveIn = useRecordMoveIn(unit.id);
   const nextUnit = findNextVacantUnit(useBuildingOverview(unit.buildingId).data?.units ?? [], unit.id);
-  const openNextUnit = nextUnit && ((): void => router.replace(`/forms/move-in/new?unitId=${nextUnit.id}`));
+  const openNextUnit = nextUnit && ((): void => router.replace(getNewMoveInPath(nextUnit.id)));
 
   async function saveMoveIn(input: MoveInInput, navigate?: () => void): Promise<void> {
     await recordMoveIn(input);

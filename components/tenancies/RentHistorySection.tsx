@@ -14,6 +14,8 @@ import { formatPercent, formatSigned } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { RentChange, TenancyHistory } from '@/types/tenancy';
 
+import { getLinkedFormPath } from './tenancy-routes';
+
 export function RentHistorySection({ histories }: { histories: readonly TenancyHistory[] }): ReactElement {
   const rows = histories.flatMap((history) => [
     ...history.rentChanges.map((change) => <RentChangeRow key={change.id} change={change} />).reverse(),
@@ -42,7 +44,7 @@ function RentChangeRow({ change }: { change: RentChange }): ReactElement {
       title={`${formatMoney(oldRent)} → ${formatMoney(newRent)}`}
       subtitle={joinDetails(formatDate(effectiveDate), effectiveDate > today && 'Scheduled')}
       value={formatSigned(calculateRentChangePct(change), formatPercent)}
-      onPress={() => router.navigate(`/forms/rent-change/${id}`)}
+      onPress={() => router.navigate(getLinkedFormPath('rent_change', id))}
     />
   );
 }
@@ -56,7 +58,7 @@ function InitialRentRow({ history: { tenancy, rentChanges } }: { history: Tenanc
       tone={tone}
       title={`${formatMoney(getInitialRent(tenancy, rentChanges))} at move-in`}
       subtitle={formatDate(tenancy.startDate)}
-      onPress={() => router.navigate(`/forms/move-in/${tenancy.id}`)}
+      onPress={() => router.navigate(getLinkedFormPath('move_in', tenancy.id))}
     />
   );
 }

@@ -13,6 +13,7 @@ import { joinDetails } from '@/lib/utils/format-text';
 import type { IsoDate } from '@/types/common';
 import type { Tenancy, TenancyHistory } from '@/types/tenancy';
 
+import { getLinkedFormPath } from './tenancy-routes';
 import { TenancyTimeline } from './TenancyTimeline';
 
 export function TenancyHistorySection({ histories }: { histories: readonly TenancyHistory[] }): ReactElement {
@@ -29,7 +30,7 @@ export function TenancyHistorySection({ histories }: { histories: readonly Tenan
             title={formatPeriod(tenancy, today)}
             subtitle={joinDetails(tenancy.tenantName, tenancy.moveOutReason)}
             value={formatMoney(getRentOnDate(tenancy, rentChanges, today))}
-            onPress={() => router.navigate(`/forms/move-in/${tenancy.id}`)}
+            onPress={() => router.navigate(getLinkedFormPath('move_in', tenancy.id))}
           />
         ))}
         {expandButton}

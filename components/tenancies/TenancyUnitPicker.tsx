@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { BuildingPicker } from '@/components/buildings/BuildingPicker';
@@ -7,6 +6,7 @@ import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { Sheet } from '@/components/ui/Sheet';
+import { openNewUnitForm } from '@/components/units/unit-routes';
 import { describeScheduledMoves, formatUnitName } from '@/components/units/unit-text';
 import { UNIT_STATUS_METADATA } from '@/lib/constants/unit-metadata';
 import { useBuildingOverview } from '@/lib/hooks/use-buildings';
@@ -62,7 +62,7 @@ function UnitPicker({
 
   function openUnitForm(): void {
     onClose();
-    router.navigate(`/forms/unit/new?buildingId=${buildingId}`);
+    openNewUnitForm(buildingId);
   }
 
   return (

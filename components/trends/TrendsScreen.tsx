@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { QueryBoundary } from '@/components/screen/QueryBoundary';
@@ -15,6 +14,7 @@ import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TableHeader, TableRow } from '@/components/ui/TableRow';
+import { openNewUnitForm } from '@/components/units/unit-routes';
 import { useOccupancyTrend } from '@/lib/hooks/use-buildings';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { useToday } from '@/lib/hooks/use-today';
@@ -106,11 +106,7 @@ function NoUnitsScreen({ building }: { building: Building }): ReactElement {
         title="No units yet"
         message="Trends are drawn from your units and their tenancies."
       >
-        <AppButton
-          label="Add unit"
-          icon="plus"
-          onPress={() => router.navigate(`/forms/unit/new?buildingId=${building.id}`)}
-        />
+        <AppButton label="Add unit" icon="plus" onPress={() => openNewUnitForm(building.id)} />
       </EmptyMessage>
     </Screen>
   );

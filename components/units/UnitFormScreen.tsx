@@ -19,6 +19,7 @@ import type { Building } from '@/types/building';
 import type { UnitDetail } from '@/types/occupancy';
 import type { UnitInput } from '@/types/unit';
 
+import { getUnitBatchPath } from './unit-routes';
 import { formatUnitLocation } from './unit-text';
 import { BLANK_UNIT_ATTRIBUTES, UNIT_ATTRIBUTE_ORDER, UnitAttributeFields } from './UnitAttributeFields';
 
@@ -54,7 +55,7 @@ function NewUnitForm({ building }: { building: Building }): ReactElement {
         icon="view-grid-plus"
         title="Add several units"
         message="Whole floors at once, such as 101 to 305."
-        onPress={() => router.replace(`/forms/unit/batch?buildingId=${building.id}`)}
+        onPress={() => router.replace(getUnitBatchPath(building.id))}
       />
     </FormScreen>
   );

@@ -6,7 +6,7 @@ import { QueryBoundary } from '@/components/screen/QueryBoundary';
 import { Screen } from '@/components/screen/Screen';
 import { AppButton } from '@/components/ui/AppButton';
 import { CardSegment } from '@/components/ui/AppCard';
-import { CountedChipFilter } from '@/components/ui/CountedChipFilter';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyMessage, NoMatchesMessage } from '@/components/ui/EmptyMessage';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -17,6 +17,7 @@ import { formatCount } from '@/lib/utils/format-number';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { BuildingOverview, UnitStatus, UnitSummary } from '@/types/occupancy';
 
+import { getUnitBatchPath, openNewUnitForm } from './unit-routes';
 import { UnitRow } from './UnitRow';
 
 const FILTER_STATUSES: readonly UnitStatus[] = ['vacant', 'leaving', 'reserved'];
@@ -37,7 +38,7 @@ export function UnitListScreen({ buildingId }: { buildingId: string }): ReactEle
 function UnitList({ overview: { building, units } }: { overview: BuildingOverview }): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<UnitStatus | null>(null);
-  const openUnitForm = (): void => router.navigate(`/forms/unit/new?buildingId=${building.id}`);
+  const openUnitForm = (): void => openNewUnitForm(building.id);
 
   if (units.length === 0) {
     return (
@@ -47,7 +48,7 @@ function UnitList({ overview: { building, units } }: { overview: BuildingOvervie
           <AppButton
             label="Add several units"
             variant="tonal"
-            onPress={() => router.navigate(`/forms/unit/batch?buildingId=${building.id}`)}
+            onPress={() => router.navigate(getUnitBatchPath(building.id))}
           />
         </EmptyMessage>
       </Screen>
@@ -82,8 +83,8 @@ function UnitList({ overview: { building, units } }: { overview: BuildingOvervie
         <>
           <SearchBox label="Search units or tenants" value={searchQuery} onChangeText={setSearchQuery} />
           {presentStatuses.length > 0 && (
-            <CountedChipFilter
-              accessibilityLabel="Status"
+            <ChipGroup
+              label="Status"
               options={filterOptions}
               value={statusFilter}
               onChange={setStatusFilter}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { UnitSummary } from '@/types/occupancy';
 
+import { openUnitDetail } from './unit-routes';
 import { describeScheduledMoves, describeUnitSize, formatUnitName } from './unit-text';
 
 export const UnitRow = memo(function UnitRow({ unit }: { unit: UnitSummary }): ReactElement {
@@ -20,7 +20,7 @@ export const UnitRow = memo(function UnitRow({ unit }: { unit: UnitSummary }): R
   return (
     <ListRow
       accessibilityLabel={joinDetails(formatUnitName(unit), statusLabel, rentText, subtitle)}
-      onPress={() => router.navigate(`/buildings/unit/${unit.id}`)}
+      onPress={() => openUnitDetail(unit.id)}
       icon={icon}
       tone={tone}
       title={formatUnitName(unit)}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { RADII } from '@/lib/theme/tokens';
 import { joinDetails } from '@/lib/utils/format-text';
 import type { UnitSummary } from '@/types/occupancy';
 
+import { openUnitDetail } from './unit-routes';
 import { describeScheduledMoves, formatUnitName } from './unit-text';
 
 export function UnitTile({ unit }: { unit: UnitSummary }): ReactElement {
@@ -25,7 +25,7 @@ export function UnitTile({ unit }: { unit: UnitSummary }): ReactElement {
         describeScheduledMoves(unit) || statusLabel,
         rentText,
       )}
-      onPress={() => router.navigate(`/buildings/unit/${unit.id}`)}
+      onPress={() => openUnitDetail(unit.id)}
       style={[styles.tile, unit.status === 'vacant' ? styles.vacant : { backgroundColor: tones[tone].tint }]}
     >
       <AppText isBold isCentered tone={tone} numberOfLines={2}>

@@ -9,6 +9,7 @@ import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { formatCount } from '@/lib/utils/format-number';
 import type { UnitSummary } from '@/types/occupancy';
 
+import { openNewUnitForm } from './unit-routes';
 import { UnitTile } from './UnitTile';
 
 const MAX_TILE_COUNT = 24;
@@ -18,7 +19,7 @@ type UnitTilesSectionProps = { buildingId: string; units: readonly UnitSummary[]
 export function UnitTilesSection({ buildingId, units }: UnitTilesSectionProps): ReactElement {
   const isStacked = useIsLayoutStacked();
   const openUnitList = (): void => router.navigate(`/buildings/${buildingId}/units`);
-  const openUnitForm = (): void => router.navigate(`/forms/unit/new?buildingId=${buildingId}`);
+  const openUnitForm = (): void => openNewUnitForm(buildingId);
   return (
     <Section
       title="Units"

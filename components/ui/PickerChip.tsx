@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { OptionPicker } from '@/components/ui/OptionPicker';
 import type { SelectOption } from '@/types/presentation';
+
+import { ChoiceChip } from './ChoiceChip';
+import { OptionPicker } from './OptionPicker';
 
 type PickerChipProps<Value> = {
   pickerTitle: string;
@@ -10,39 +11,44 @@ type PickerChipProps<Value> = {
   value: Value | null;
   /** Returns the chip's text for the label of the selected option. */
   formatLabel?: (optionLabel: string) => string;
+  accessibilityLabel?: string;
   isHighlighted?: boolean;
   onChange: (value: Value) => void;
 };
 
-/** Unlike `SelectChip`, a filter, it has no option that clears the value. */
+/** A chip that displays the selected option and opens a picker. */
 export function PickerChip<Value>({
   pickerTitle,
   options,
   value,
   formatLabel = (optionLabel) => optionLabel,
+  accessibilityLabel,
   isHighlighted,
   onChange,
 }: PickerChipProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const label = formatLabel(options.find((option) => option.value === value)?.label ?? 'Choose…');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleSelect(selectedValue: Value): void {
+    setIsPickerOpen(false);
+    onChange(selectedValue);
+  }
+
   return (
     <>
       <ChoiceChip
-        label={label}
+        label={formatLabel(options.find((option) => option.value === value)?.label ?? 'Choose…')}
+        accessibilityLabel={accessibilityLabel}
         isSelected={isHighlighted}
         endIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsPickerOpen(true)}
       />
-      {isOpen && (
+      {isPickerOpen && (
         <OptionPicker
           title={pickerTitle}
           options={options}
           selectedValue={value}
-          onSelect={(selectedValue) => {
-            setIsOpen(false);
-            onChange(selectedValue);
-          }}
-          onClose={() => setIsOpen(false)}
+          onSelect={handleSelect}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
