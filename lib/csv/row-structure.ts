@@ -5,6 +5,7 @@ import { formatColumnName, normalizeKeyword } from './csv-columns';
 // A whole cell, optionally with a period: "Total", "Total 2025", "令和7年度合計", "4月計".
 const TOTAL_LABEL_PATTERN =
   /^(?:令和|平成|[rh]|fy)?[\d年度月間]{0,12}(?:(?:grand|sub)?totals?|sum|(?:総?合|小|総|累)?計(?:金?額)?)\d{0,4}$/;
+const GROUPED_AMOUNT_PATTERN = /^\D?[1-9]\d{0,2},(\d{3})(?:\.\d+)?円?$/;
 const COUNT_PATTERN = /^\d+(?:件|戸|室|units|records)$/;
 
 /** Returns why `row` is not data, or null if it is. */
@@ -36,12 +37,16 @@ export function createShiftDetector(
   moneyColumns: readonly CsvColumn[],
 ): (row: SheetRow) => CsvRowError | null {
   const minCellCount = dataRows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
+  // One proven split makes every similar pair of cells in its column an error.
+  const splitColumns = moneyColumns.filter(
+    ({ index }) => delimiter === ',' && dataRows.some((row) => isProvenSplit(row, index, headers.length)),
+  );
 
   return ({ rowNumber, cells }) => {
     const extraCells = cells.slice(headers.length);
-    for (const { index, name } of delimiter === ',' ? moneyColumns : []) {
-      const value = `${cells[index] ?? ''},${cells[index + 1] ?? ''}`;
-      if (isSplitAmount(value, extraCells.length > 0)) {
+    for (const { index, name } of splitColumns) {
+      const value = joinWithNextCell(cells, index);
+      if (GROUPED_AMOUNT_PATTERN.test(value)) {
         const message =
           'The comma splits this amount into two cells. Remove it, or put the amount in quotes.';
         return { code: 'invalidRow', rowNumber, column: name, value, message };
@@ -59,8 +64,12 @@ export function createShiftDetector(
   };
 }
 
-/** In a row of regular length, `500,101` is an amount and a unit; only `000` indicates a split. */
-function isSplitAmount(adjacentCells: string, hasExtraCells: boolean): boolean {
-  const digitGroup = /^\D?[1-9]\d{0,2},(\d{3})(?:\.\d+)?円?$/.exec(adjacentCells)?.[1];
-  return digitGroup !== undefined && (hasExtraCells || digitGroup === '000');
+function joinWithNextCell(cells: readonly string[], columnIndex: number): string {
+  return `${cells[columnIndex] ?? ''},${cells[columnIndex + 1] ?? ''}`;
+}
+
+/** `500,101` can be an amount and a unit, so only an extra cell or the group `000` proves a split. */
+function isProvenSplit({ cells }: SheetRow, columnIndex: number, columnCount: number): boolean {
+  const digitGroup = GROUPED_AMOUNT_PATTERN.exec(joinWithNextCell(cells, columnIndex))?.[1];
+  return digitGroup !== undefined && (cells.length > columnCount || digitGroup === '000');
 }

@@ -140,6 +140,12 @@ describe('rows', () => {
     });
   });
 
+  test('reports an unquoted 62,500 before an omitted cell when another row proves the split', () => {
+    const { errors } = parseEvents('Date,Title,Cost,Notes\n2026-04-01,Pump,62,500\n2026-04-02,Keys,8,000');
+
+    expect(errors).toMatchObject([{ value: '62,500' }, { value: '8,000' }]);
+  });
+
   test('reads a small amount followed by a room number', () => {
     const { rows } = parseEvents('Date,Title,Cost,Unit\n2026-04-01,Bulb,500,101');
 
