@@ -35,7 +35,10 @@ export const EventRow = memo(function EventRow({
   const { label: typeLabel, icon, tone } = EVENT_TYPE_METADATA[event.type];
   const searchTerms = splitSearchTerms(searchQuery);
   const costText = event.cost !== null && formatMoney(event.cost);
-  const location = joinDetails(!isBuildingHidden && event.buildingName, event.unitLabel);
+  const tenantName = event.linkedId !== null && event.counterpart;
+  const subjectText = isBuildingHidden
+    ? joinDetails(event.unitLabel, tenantName)
+    : joinDetails(event.buildingName, event.unitLabel);
 
   return (
     <ListRow
@@ -43,7 +46,7 @@ export const EventRow = memo(function EventRow({
         event.title,
         event.linkedId === null && typeLabel,
         formatDate(event.date),
-        location,
+        subjectText,
         costText,
         badge?.label,
       )}
@@ -51,7 +54,7 @@ export const EventRow = memo(function EventRow({
       icon={icon}
       tone={tone}
       title={<HighlightedText text={event.title} searchTerms={searchTerms} />}
-      subtitle={joinDetails(formatDate(event.date, isYearHidden ? 'dayMonth' : 'full'), location)}
+      subtitle={joinDetails(formatDate(event.date, isYearHidden ? 'dayMonth' : 'full'), subjectText)}
       trailing={
         (costText || badge) && (
           <>
@@ -72,9 +75,10 @@ export const EventRow = memo(function EventRow({
 });
 
 function getStatusBadge(
-  { status, date }: EventListItem,
+  { status, date, isReplacement }: EventListItem,
   today: IsoDate,
 ): { label: string; tone: Tone } | null {
   if (status === 'open') return EVENT_STATUS_METADATA.open;
+  if (isReplacement) return { label: 'Replaced', tone: 'success' };
   return date > today ? { label: 'Scheduled', tone: 'info' } : null;
 }

@@ -19,6 +19,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import type { FieldRefs } from './field-registry';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { EntityForm } from './use-entity-form';
 import { type SaveHandler, useFormSubmission } from './use-form-submission';
 
@@ -58,11 +59,12 @@ export function FormScreen<Input>({
   }
 
   const { isSubmitting, submitForm } = useFormSubmission(form, scrollToField);
+  const guardPress = useDoubleTapGuard(form);
   const secondaryButton = secondaryAction && (
     <AppButton
       label={secondaryAction.label}
       variant="tonal"
-      onPress={() => submitForm(secondaryAction.onSave)}
+      onPress={() => guardPress(() => submitForm(secondaryAction.onSave))}
     />
   );
 

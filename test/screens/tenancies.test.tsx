@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildRentChange, buildTenancy, buildUnit } from '../builders';
 import { OCCUPIED_NOTEBOOK, VACANT_NOTEBOOK } from '../notebooks';
 import { renderApp } from '../render-app';
-import { fillFields, getField, getMetric, pressButtons, submitForm } from '../user-actions';
+import { advanceTime, fillFields, getField, getMetric, pressButtons, submitForm } from '../user-actions';
 
 const UNIT_PATH = '/buildings/unit/unit-1';
 
@@ -49,6 +49,26 @@ describe('move-in', () => {
 
     expect(screen.getByText('Maple Court · Unit 103')).toBeVisible();
     expect(getField('Monthly rent')).toHaveDisplayValue('70,000');
+  });
+
+  test('a double tap on "Save and next unit" does not save the next unit', async () => {
+    const units = [...VACANT_NOTEBOOK.units, buildUnit({ id: 'unit-3', label: '103' })];
+    const { driver } = await renderApp({ ...VACANT_NOTEBOOK, units }, UNIT_PATH);
+
+    await pressButtons('Move-in');
+    await advanceTime(1000);
+    await pressButtons('Save and next unit', 'Save and next unit');
+
+    expect(await driver.selectRows('SELECT unitId FROM tenancies')).toEqual([{ unitId: 'unit-1' }]);
+  });
+
+  test('is listed with its tenant among the records of the unit', async () => {
+    await renderApp(VACANT_NOTEBOOK, UNIT_PATH);
+
+    await pressButtons('Move-in');
+    await submitForm({ 'Tenant name': 'Aoba Design' });
+
+    expect(screen.getByText('8 Jan 2027 · 101 · Aoba Design')).toBeVisible();
   });
 
   test('is edited with the initial rent, not the changed one', async () => {
