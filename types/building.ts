@@ -26,12 +26,3 @@ export type Building = BuildingInput & {
   createdAt: IsoTimestamp;
   updatedAt: IsoTimestamp;
 };
-
-/** The rows that are deleted with a building. */
-export type BuildingDependentCounts = {
-  unitCount: number;
-  tenancyCount: number;
-  equipmentCount: number;
-  eventCount: number;
-  scenarioCount: number;
-};

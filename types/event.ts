@@ -42,6 +42,9 @@ export type EventInput = {
   notes: string | null;
 };
 
+/** The values that are confirmed when an open event is marked done. */
+export type EventCompletion = Pick<EventInput, 'date' | 'cost'>;
+
 /** The Event entity, which the UI calls a record. The prefix avoids the global `Event` type. */
 export type BuildingEvent = EventInput & {
   id: string;

@@ -19,6 +19,17 @@ export type EntityByTable = {
 
 export type TableName = keyof EntityByTable;
 
+/** Parent tables precede the tables that reference them. */
+export const TABLE_NAMES: readonly TableName[] = [
+  'buildings',
+  'units',
+  'tenancies',
+  'rentChanges',
+  'equipment',
+  'events',
+  'scenarios',
+];
+
 /** Every entity of a notebook. `events` is in insertion order. */
 export type NotebookData = { [Table in TableName]: EntityByTable[Table][] };
 

@@ -8,8 +8,10 @@ import { MetricGrid } from '@/components/ui/MetricGrid';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { TextButton } from '@/components/ui/TextButton';
 import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { calculateGrossYield } from '@/lib/domain/gross-yield';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { formatDate } from '@/lib/utils/format-date';
 import { formatCount, formatPercent, formatYield } from '@/lib/utils/format-number';
 import type { BuildingOverview } from '@/types/occupancy';
 
@@ -18,6 +20,24 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
   const isStacked = useIsLayoutStacked();
   const { building, occupancy, annualRentFull } = overview;
   const { unitCount, occupiedUnitCount, occupancyRatePct, rentRoll } = occupancy;
+  const grossYieldPct = unitCount === 0 ? null : calculateGrossYield(annualRentFull, building.purchasePrice);
+  const openTrends = (): void => router.navigate(`/buildings/${building.id}/trends`);
+
+  // Today's figures of a sold building would be those of its new owner.
+  if (building.soldDate !== null) {
+    return (
+      <DividedCard>
+        <ValueRow
+          icon="chart-line"
+          title="Trends"
+          subtitle={`Occupancy and rent until the sale on ${formatDate(building.soldDate)}`}
+          endIcon="chevron-right"
+          onPress={openTrends}
+        />
+      </DividedCard>
+    );
+  }
+
   return (
     <DividedCard>
       <LeadFigure
@@ -27,11 +47,7 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
         caption={`${occupiedUnitCount} of ${formatCount(unitCount, 'unit')} occupied`}
         accessory={
           <View style={!isStacked && styles.link}>
-            <TextButton
-              label="Trends"
-              icon="chart-line"
-              onPress={() => router.navigate(`/buildings/${building.id}/trends`)}
-            />
+            <TextButton label="Trends" icon="chart-line" onPress={openTrends} />
           </View>
         }
       >
@@ -43,7 +59,7 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
           {
             label: 'Gross yield',
             termId: 'gross-yield',
-            value: formatYield(calculateGrossYield(annualRentFull, building.purchasePrice)),
+            value: formatYield(grossYieldPct),
             caption: building.purchasePrice ? undefined : 'Needs a purchase price',
           },
         ]}

@@ -1,7 +1,6 @@
 import type { Deletion } from '@/components/ui/use-confirmed-deletion';
 import { useCountBuildingDependents, useDeleteBuilding } from '@/lib/hooks/use-buildings';
-import { formatCount } from '@/lib/utils/format-number';
-import { joinWithAnd } from '@/lib/utils/format-text';
+import { describeDependents } from '@/lib/utils/format-row-counts';
 import type { Building } from '@/types/building';
 
 export function useBuildingDeletion(building: Building, onDeleted: () => void): Deletion {
@@ -9,17 +8,7 @@ export function useBuildingDeletion(building: Building, onDeleted: () => void): 
   const deleteBuilding = useDeleteBuilding();
   return {
     title: `Delete ${building.name}?`,
-    async describeEffect() {
-      const counts = await countDependents(building.id);
-      const dependents = joinWithAnd([
-        formatCount(counts.unitCount, 'unit'),
-        formatCount(counts.tenancyCount, 'tenancy', 'tenancies'),
-        formatCount(counts.equipmentCount, 'equipment item'),
-        formatCount(counts.eventCount, 'record'),
-        formatCount(counts.scenarioCount, 'scenario'),
-      ]);
-      return `This also deletes its ${dependents}.`;
-    },
+    describeEffect: async () => describeDependents(await countDependents(building.id)),
     async onConfirm() {
       await deleteBuilding(building.id);
       onDeleted();

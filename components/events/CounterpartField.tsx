@@ -24,7 +24,7 @@ export function CounterpartField({ form }: { form: EntityForm<EventInput> }): Re
         form={form}
         name="counterpart"
         label="Counterpart"
-        placeholder="Contractor or agent"
+        hint="The contractor, agent or company."
         autoCapitalize="words"
       />
       <View style={layoutStyles.wrapRow}>

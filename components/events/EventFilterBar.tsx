@@ -71,7 +71,10 @@ export function EventFilterBar({ state, scope, buildings, totals }: EventFilterB
             </AppText>
             <View style={layoutStyles.wrapRow}>
               <AppText variant="secondary" tone="neutral">
-                Spent <AppText variant="label">{formatMoney(totals.totalSpent)}</AppText>
+                Spent{' '}
+                <AppText variant="secondary" isBold>
+                  {formatMoney(totals.totalSpent)}
+                </AppText>
               </AppText>
               <GlossaryHelpButton termId="spending" figureLabel="Spent" />
             </View>

@@ -61,8 +61,8 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
   });
   const saveEvent = useSaveEvent(event?.id);
   const deleteEvent = useDeleteEvent();
-  // A form opened for an item of equipment displays it and the replacement switch without scrolling.
-  const hasInitialEquipment = defaultValues.equipmentId !== null;
+  // A form opened for an inspection or an item of equipment displays the equipment without scrolling.
+  const isSubjectFirst = defaultValues.equipmentId !== null || defaultValues.type === 'inspection';
 
   async function handleSave(input: EventInput, navigate?: () => void): Promise<void> {
     await saveEvent(input);
@@ -113,16 +113,16 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
           onValueChange={clearBuildingReferences}
         />
         <TextField form={form} name="title" label="Title" isRequired />
-        {hasInitialEquipment && <EventSubjectFields form={form} />}
+        {isSubjectFirst && <EventSubjectFields form={form} />}
         <FieldRow>
           <DateField form={form} name="date" label="Date" isRequired />
           <MoneyField form={form} name="cost" label="Cost" />
         </FieldRow>
         <CostCategoryField form={form} />
-        <EventStatusField form={form} isNewEvent={!event} />
+        <EventStatusField form={form} storedStatus={event?.status} />
       </FormSection>
       <FormSection>
-        {!hasInitialEquipment && <EventSubjectFields form={form} />}
+        {!isSubjectFirst && <EventSubjectFields form={form} />}
         <CounterpartField form={form} />
         <TextField form={form} name="notes" label="Notes" multiline />
       </FormSection>

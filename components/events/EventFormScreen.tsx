@@ -22,8 +22,8 @@ export function NewEventScreen({ initialPrefill }: { initialPrefill: EventPrefil
           key={savedCount}
           buildings={buildings}
           defaultValues={buildDefaultValues(prefill, buildings, today)}
-          onAddAnother={({ buildingId, type }) =>
-            setEntry({ prefill: { buildingId, type }, savedCount: savedCount + 1 })
+          onAddAnother={(savedInput) =>
+            setEntry({ prefill: buildNextPrefill(savedInput, initialPrefill), savedCount: savedCount + 1 })
           }
         />
       )}
@@ -37,6 +37,19 @@ export function EditEventScreen({ eventId }: { eventId: string }): ReactElement 
       {({ event, buildings }) => <EventForm buildings={buildings} defaultValues={event} event={event} />}
     </FormBoundary>
   );
+}
+
+/** Keeps the building and type, and the unit or equipment that the form was opened for. */
+function buildNextPrefill(
+  { buildingId, type, unitId, equipmentId }: EventInput,
+  initialPrefill: EventPrefill,
+): EventPrefill {
+  return {
+    buildingId,
+    type,
+    unitId: unitId === initialPrefill.unitId ? unitId : undefined,
+    equipmentId: equipmentId === initialPrefill.equipmentId ? equipmentId : undefined,
+  };
 }
 
 function buildDefaultValues(

@@ -27,6 +27,7 @@ type EventTypeFieldProps = {
 /** For a new event, a tenancy type asks for the unit and replaces this form with that type's own form. */
 export function EventTypeField({ form, buildings, storedType }: EventTypeFieldProps): ReactElement {
   const buildingId = useFieldValue(form, 'buildingId');
+  const unitId = useFieldValue(form, 'unitId');
   const [tenancyType, setTenancyType] = useState<TenancyEventType | null>(null);
   const types = EVENT_TYPES.filter(
     (type) => storedType === undefined || type === storedType || !isTenancyEventType(type),
@@ -59,6 +60,7 @@ export function EventTypeField({ form, buildings, storedType }: EventTypeFieldPr
           type={tenancyType}
           buildings={buildings}
           initialBuildingId={buildingId}
+          initialUnitId={unitId}
           onSelect={openTenancyForm}
           onClose={() => setTenancyType(null)}
         />

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 
 import { DateField } from '@/components/form/DateField';
 import { FormDialog } from '@/components/form/FormDialog';
+import { MoneyField } from '@/components/form/MoneyField';
 import { useEntityForm } from '@/components/form/use-entity-form';
 import { useMarkEventDone } from '@/lib/hooks/use-events';
 import { useToday } from '@/lib/hooks/use-today';
 import { eventInputSchema } from '@/lib/validations/event';
 import type { BuildingEvent } from '@/types/event';
 
-const completionSchema = eventInputSchema.pick({ date: true });
+const completionSchema = eventInputSchema.pick({ date: true, cost: true });
 
 export function MarkDoneDialog({
   event,
@@ -19,8 +20,8 @@ export function MarkDoneDialog({
 }): ReactElement {
   const form = useEntityForm({
     schema: completionSchema,
-    defaultValues: { date: useToday() },
-    fieldOrder: ['date'],
+    defaultValues: { date: useToday(), cost: event.cost },
+    fieldOrder: ['date', 'cost'],
   });
   const markEventDone = useMarkEventDone(event.id);
   return (
@@ -29,12 +30,13 @@ export function MarkDoneDialog({
       title={event.title}
       submitLabel="Mark done"
       onClose={onClose}
-      onSave={async ({ date }) => {
-        await markEventDone(date);
+      onSave={async (completion) => {
+        await markEventDone(completion);
         onClose();
       }}
     >
       <DateField form={form} name="date" label="Done on" isRequired />
+      <MoneyField form={form} name="cost" label="Cost" />
     </FormDialog>
   );
 }

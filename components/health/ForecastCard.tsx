@@ -32,7 +32,7 @@ export function ForecastCard({ forecast }: { forecast: RepairForecast<unknown> }
       )}
       {excludedItems.length > 0 && (
         <AppText variant="secondary" tone="neutral" style={layoutStyles.cardSection}>
-          Leaves out {formatCount(excludedItems.length, 'item')} with no date, life or cost.
+          Leaves out {formatCount(excludedItems.length, 'item')} missing a date, life or cost.
         </AppText>
       )}
     </DividedCard>

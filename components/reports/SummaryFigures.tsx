@@ -10,8 +10,7 @@ import type { YearlySummary } from '@/types/report';
 
 export function SummaryFigures({ summary: { current, previous } }: { summary: YearlySummary }): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const monthNote =
-    current.endedMonthCount < 12 ? ` Counts finished months only: ${current.endedMonthCount} so far.` : '';
+  const monthNote = current.endedMonthCount < 12 ? ' Counts finished months only.' : '';
   return (
     <DividedCard>
       <LeadFigure

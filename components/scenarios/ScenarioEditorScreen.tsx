@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FormBoundary } from '@/components/form/FormBoundary';
 import { FormScreen } from '@/components/form/FormScreen';
+import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { useFormSubmission } from '@/components/form/use-form-submission';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -18,6 +19,7 @@ import {
 import { appendWithinLength, joinDetails } from '@/lib/utils/format-text';
 import type { ScenarioInput, ScenarioListItem } from '@/types/scenario';
 
+import { findUnusedScenarioName } from './scenario-text';
 import { ScenarioFields } from './ScenarioFields';
 import { FooterCashFlow, ScenarioResults } from './ScenarioResults';
 import { ScenarioViewLinks } from './ScenarioViewLinks';
@@ -49,10 +51,10 @@ export function EditScenarioScreen({ scenarioId }: { scenarioId: string }): Reac
 }
 
 function NewScenarioEditor({ prefill }: { prefill: ScenarioPrefill }): ReactElement {
-  const { building, annualRentFull, scenarioCount, lastYearSpending } = prefill;
+  const { building, annualRentFull, scenarioNames, lastYearSpending } = prefill;
   const form = useScenarioForm({
     ...DEFAULT_ASSUMPTIONS,
-    name: `Scenario ${scenarioCount + 1}`,
+    name: findUnusedScenarioName(scenarioNames),
     annualRentFull,
     price: building.purchasePrice ?? 0,
     costs: building.acquisitionCosts ?? 0,
@@ -82,6 +84,7 @@ function NewScenarioEditor({ prefill }: { prefill: ScenarioPrefill }): ReactElem
 function StoredScenarioEditor({ scenario }: { scenario: ScenarioListItem }): ReactElement {
   const form = useScenarioForm(scenario);
   const { submitForm } = useFormSubmission(form);
+  const guardPress = useDoubleTapGuard(form);
   const updateScenario = useUpdateScenario(scenario.id);
   const createScenario = useCreateScenario(scenario.buildingId, 'Saved as a copy');
   const deleteScenario = useDeleteScenario();
@@ -115,7 +118,7 @@ function StoredScenarioEditor({ scenario }: { scenario: ScenarioListItem }): Rea
           <HeaderButton
             icon="content-copy"
             accessibilityLabel="Duplicate scenario"
-            onPress={() => submitForm(handleDuplicate)}
+            onPress={() => guardPress(() => submitForm(handleDuplicate))}
           />
           <DeleteButton
             accessibilityLabel="Delete scenario"

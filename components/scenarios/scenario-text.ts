@@ -22,3 +22,9 @@ export function describeDifference(
   if (difference === 0) return 'The same';
   return `${formatValue(Math.abs(difference))} ${difference < 0 ? 'less' : 'more'}`;
 }
+
+export function findUnusedScenarioName(usedNames: readonly string[]): string {
+  let scenarioNumber = usedNames.length + 1;
+  while (usedNames.includes(`Scenario ${scenarioNumber}`)) scenarioNumber += 1;
+  return `Scenario ${scenarioNumber}`;
+}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { describeRowCounts } from '@/lib/backup/row-counts';
 import { useCountRows, useEraseAllData, usePurgeErasedData } from '@/lib/hooks/use-backup';
+import { describeRowCounts } from '@/lib/utils/format-row-counts';
 import { showSuccessToast } from '@/lib/utils/toasts';
 import type { RowCounts } from '@/types/notebook';
 

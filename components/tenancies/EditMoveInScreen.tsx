@@ -7,7 +7,7 @@ import { DashedAddCard } from '@/components/ui/DashedAddCard';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { formatUnitLocation } from '@/components/units/unit-text';
 import { useDeleteTenancy, useTenancyDetail, useUpdateMoveIn } from '@/lib/hooks/use-tenancies';
-import { formatCount } from '@/lib/utils/format-number';
+import { describeDependents } from '@/lib/utils/format-row-counts';
 import type { TenancyDetail } from '@/types/occupancy';
 import type { MoveInInput } from '@/types/tenancy';
 
@@ -39,7 +39,8 @@ function EditMoveInForm({ detail }: { detail: TenancyDetail }): ReactElement {
 
   function describeDeletion(): string {
     const eventCount = rentChanges.length + (tenancy.endDate === null ? 1 : 2);
-    return `This also deletes its ${formatCount(rentChanges.length, 'rent change')} and ${formatCount(eventCount, 'record')}. If the tenant has left, record a move-out instead.`;
+    const dependentsText = describeDependents({ rentChanges: rentChanges.length, events: eventCount });
+    return `${dependentsText} If the tenant has left, record a move-out instead.`;
   }
 
   async function handleDelete(): Promise<void> {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { BuildingPicker } from '@/components/buildings/BuildingPicker';
 import { SectionFallback } from '@/components/screen/SectionFallback';
@@ -20,7 +20,13 @@ import { getTenancyFormPath } from './tenancy-routes';
 
 const TITLE = 'Which unit?';
 
-type UnitPickerProps = { type: TenancyEventType; onSelect: (formPath: string) => void; onClose: () => void };
+type UnitPickerProps = {
+  type: TenancyEventType;
+  /** Selected without asking, if `type` applies to it. */
+  initialUnitId: string | null;
+  onSelect: (formPath: string) => void;
+  onClose: () => void;
+};
 
 type TenancyUnitPickerProps = UnitPickerProps & {
   buildings: readonly Building[];
@@ -42,10 +48,19 @@ export function TenancyUnitPicker({
 function UnitPicker({
   buildingId,
   type,
+  initialUnitId,
   onSelect,
   onClose,
 }: UnitPickerProps & { buildingId: string }): ReactElement | null {
   const query = useBuildingOverview(buildingId);
+  const overview = query.isStale ? undefined : query.data;
+  const initialUnit = overview?.units.find(({ id }) => id === initialUnitId);
+  const initialFormPath = initialUnit && getTenancyFormPath(type, initialUnit);
+
+  useEffect(() => {
+    if (initialFormPath) onSelect(initialFormPath);
+  }, [initialFormPath, onSelect]);
+
   if (query.isError) {
     return (
       <Sheet title={TITLE} onClose={onClose}>
@@ -53,9 +68,9 @@ function UnitPicker({
       </Sheet>
     );
   }
-  if (!query.data || query.isStale) return null;
+  if (!overview || initialFormPath) return null;
 
-  const { building, units } = query.data;
+  const { building, units } = overview;
   const options = units.flatMap((unit) => buildUnitOption(unit, type) ?? []);
   if (options.length > 0)
     return <OptionPicker title={TITLE} options={options} onSelect={onSelect} onClose={onClose} />;

@@ -20,7 +20,7 @@ type RowContentProps = {
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** A value or badge at the end of the row. It moves under the text if both do not fit. */
+  /** A value or badge at the end of the row. With large text it is under the title. */
   trailing?: ReactNode;
   /** An icon at the end of the row. A right chevron is omitted when large text needs the width. */
   endIcon?: IconName;
@@ -59,8 +59,11 @@ export function RowContent({
     <View style={[styles.row, isStacked && styles.stackedRow]}>
       {icon && isIconShown && <IconChip icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={[styles.text, isStacked && styles.stackedText]}>
+        <View style={styles.text}>
           <AppText isBold>{title}</AppText>
+          {trailing && isStacked && (
+            <View style={[layoutStyles.wrapRow, styles.stackedTrailing]}>{trailing}</View>
+          )}
           {Boolean(subtitle) && (
             <AppText variant="secondary" tone="neutral">
               {subtitle}
@@ -68,7 +71,7 @@ export function RowContent({
           )}
           {children}
         </View>
-        {trailing && <View style={isStacked ? layoutStyles.wrapRow : styles.trailing}>{trailing}</View>}
+        {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {endIcon && isEndIconShown && <AppIcon name={endIcon} tone="neutral" />}
     </View>
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
   },
   // `trailing` wraps under the text if it would leave the text less than flexBasis.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },
-  stackedText: { flexBasis: '100%' },
+  stackedTrailing: { rowGap: 4, marginVertical: 3 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

@@ -6,6 +6,7 @@ import { RADII } from '@/lib/theme/tokens';
 import { AppIcon } from './AppIcon';
 import { InlineIconButton } from './InlineIconButton';
 import { InputBox } from './InputBox';
+import { useIsLayoutStacked } from './TextScaleProvider';
 
 type SearchBoxProps = { label: string; value: string; onChangeText: (text: string) => void };
 
@@ -14,7 +15,7 @@ export function SearchBox({ label, value, onChangeText }: SearchBoxProps): React
   return (
     <InputBox
       accessibilityLabel={label}
-      placeholder={label}
+      placeholder={useIsLayoutStacked() ? 'Search' : label}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

@@ -14,6 +14,7 @@ import { useCountEvents } from '@/lib/hooks/use-events';
 import { useCreateUnits, useDeleteUnit, useUnitDetail, useUpdateUnit } from '@/lib/hooks/use-units';
 import { sumValues } from '@/lib/utils/collections';
 import { formatCount } from '@/lib/utils/format-number';
+import { describeDependents } from '@/lib/utils/format-row-counts';
 import { unitInputSchema } from '@/lib/validations/unit';
 import type { Building } from '@/types/building';
 import type { UnitDetail } from '@/types/occupancy';
@@ -74,13 +75,11 @@ function EditUnitForm({ detail }: { detail: UnitDetail }): ReactElement {
   }
 
   async function describeDeletion(): Promise<string> {
-    const tenancies = formatCount(histories.length, 'tenancy', 'tenancies');
-    const rentChanges = formatCount(
-      sumValues(histories, (history) => history.rentChanges.length),
-      'rent change',
-    );
-    const events = formatCount(await countEvents({ unitId: unit.id }), 'record');
-    return `This also deletes its ${tenancies} and ${rentChanges}. The building keeps its ${events} and any equipment.`;
+    const rentChanges = sumValues(histories, (history) => history.rentChanges.length);
+    const eventCount = await countEvents({ unitId: unit.id });
+    const retentionText =
+      eventCount > 0 ? ` The building keeps the unit's ${formatCount(eventCount, 'record')}.` : '';
+    return describeDependents({ tenancies: histories.length, rentChanges }) + retentionText;
   }
 
   async function handleDelete(): Promise<void> {

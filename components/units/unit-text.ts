@@ -14,7 +14,7 @@ export function formatUnitLocation({ building, unit }: { building: Building; uni
 }
 
 export function describeUnitSize({ layout, areaM2 }: UnitInput): string {
-  return joinDetails(layout, areaM2 !== null && `${formatNumber(areaM2)} m²`);
+  return joinDetails(layout, areaM2 !== null && `${formatNumber(areaM2)}\u00a0m²`);
 }
 
 /** Returns "Leaving 28 Feb · Next tenant 10 Mar", or an empty string if neither is scheduled. */

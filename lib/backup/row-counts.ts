@@ -1,9 +1,5 @@
-import { TABLE_METADATA } from '@/lib/constants/table-metadata';
-import { TABLE_NAMES } from '@/lib/repositories/table-columns';
 import { sumValues } from '@/lib/utils/collections';
-import { formatCount } from '@/lib/utils/format-number';
-import { joinWithAnd } from '@/lib/utils/format-text';
-import type { NotebookData, RowCounts, TableName } from '@/types/notebook';
+import { type NotebookData, type RowCounts, TABLE_NAMES, type TableName } from '@/types/notebook';
 
 export type RowCountComparison = { table: TableName; fileRowCount: number; storedRowCount: number };
 
@@ -17,13 +13,4 @@ export function compareRowCounts(fileData: NotebookData, storedCounts: RowCounts
     fileRowCount: fileData[table].length,
     storedRowCount: storedCounts[table],
   }));
-}
-
-/** Returns "1 building, 2 units and 5 records". Empty tables are omitted. */
-export function describeRowCounts(rowCounts: RowCounts): string {
-  return joinWithAnd(
-    TABLE_NAMES.filter((table) => rowCounts[table] > 0).map((table) =>
-      formatCount(rowCounts[table], TABLE_METADATA[table].singular, TABLE_METADATA[table].plural),
-    ),
-  );
 }

@@ -1,8 +1,7 @@
-import { TABLE_NAMES } from '@/lib/repositories/table-columns';
 import type { OutputFile } from '@/lib/services/app-services';
 import { toIsoDate } from '@/lib/utils/dates';
 import { createProgressCounter } from '@/lib/utils/progress';
-import type { NotebookSnapshot, ProgressListener } from '@/types/notebook';
+import { type NotebookSnapshot, type ProgressListener, TABLE_NAMES } from '@/types/notebook';
 
 import { BackupError } from './backup-error';
 import {

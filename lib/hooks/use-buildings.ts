@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Building, BuildingDependentCounts, BuildingInput } from '@/types/building';
+import type { Building, BuildingInput } from '@/types/building';
 import type { AttentionSummary } from '@/types/health';
+import type { RowCounts } from '@/types/notebook';
 import type { BuildingOverview, BuildingSummary, OccupancyTrend, TrendRange } from '@/types/occupancy';
 
 import { useHealthOptions } from './use-health';
@@ -45,7 +46,7 @@ export function useBuildingOverview(buildingId: string): UseQueryResult<Building
   );
 }
 
-export function useCountBuildingDependents(): (buildingId: string) => Promise<BuildingDependentCounts> {
+export function useCountBuildingDependents(): (buildingId: string) => Promise<Partial<RowCounts>> {
   return useRepository().countBuildingDependents;
 }
 

@@ -8,9 +8,9 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import type { Building } from '@/types/building';
-import type { IsoDate } from '@/types/common';
 import type {
   BuildingEvent,
+  EventCompletion,
   EventCursor,
   EventFilter,
   EventInput,
@@ -97,8 +97,11 @@ export function useSaveEvent(eventId: string | undefined): Mutation<EventInput> 
   }, 'Record saved');
 }
 
-export function useMarkEventDone(eventId: string): Mutation<IsoDate> {
-  return useRepositoryMutation((repository, date) => repository.markEventDone(eventId, date), 'Marked done');
+export function useMarkEventDone(eventId: string): Mutation<EventCompletion> {
+  return useRepositoryMutation(
+    (repository, completion) => repository.markEventDone(eventId, completion),
+    'Marked done',
+  );
 }
 
 export function useDeleteEvent(): Mutation<string> {

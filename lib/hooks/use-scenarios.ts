@@ -10,7 +10,7 @@ import { type Mutation, useRepositoryMutation, useRepositoryQuery } from './use-
 import { useToday } from './use-today';
 
 export type ScenarioGroup = { building: Building; scenarios: Scenario[] };
-export type ScenarioPrefill = BuildingOverview & { scenarioCount: number; lastYearSpending: number };
+export type ScenarioPrefill = BuildingOverview & { scenarioNames: string[]; lastYearSpending: number };
 
 export function useScenarios(buildingId: string | undefined): UseQueryResult<ScenarioListItem[]> {
   return useRepositoryQuery(['scenarios', buildingId], (repository) => repository.listScenarios(buildingId));
@@ -44,7 +44,13 @@ export function useScenarioPrefill(buildingId: string): UseQueryResult<ScenarioP
       buildingId,
       ...getYearRange(getYear(today) - 1),
     });
-    return overview && { ...overview, scenarioCount: scenarios.length, lastYearSpending: totalSpent };
+    return (
+      overview && {
+        ...overview,
+        scenarioNames: scenarios.map(({ name }) => name),
+        lastYearSpending: totalSpent,
+      }
+    );
   });
 }
 

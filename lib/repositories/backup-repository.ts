@@ -1,20 +1,20 @@
 import type { SqlDriver } from '@/lib/database/sql-driver';
 import { sumValues } from '@/lib/utils/collections';
 import { createProgressCounter, scaleProgress } from '@/lib/utils/progress';
-import type {
-  EntityByTable,
-  NotebookData,
-  NotebookSnapshot,
-  ProgressListener,
-  RowCounts,
-  TableName,
+import {
+  type EntityByTable,
+  type NotebookData,
+  type NotebookSnapshot,
+  type ProgressListener,
+  type RowCounts,
+  TABLE_NAMES,
+  type TableName,
 } from '@/types/notebook';
 
 import { selectEntities, selectSingleRow } from './entity-reads';
 import { upsertNotebookData } from './entity-writes';
 import type { RepositoryContext } from './repository-context';
 import { savePreferences, selectSettings } from './settings-repository';
-import { TABLE_NAMES } from './table-columns';
 
 export type BackupRepository = {
   countRows(): Promise<RowCounts>;

@@ -5,8 +5,9 @@ import { sortByLabel } from '@/lib/utils/collections';
 import { getYear } from '@/lib/utils/dates';
 import { buildingInputSchema, YEAR_BUILT_MESSAGE } from '@/lib/validations/building';
 import { parseInput } from '@/lib/validations/parse-input';
-import type { Building, BuildingDependentCounts, BuildingInput } from '@/types/building';
+import type { Building, BuildingInput } from '@/types/building';
 import type { IsoDate } from '@/types/common';
+import type { RowCounts } from '@/types/notebook';
 
 import { findEntity, requireEntity, selectEntities, selectSingleRow } from './entity-reads';
 import { deleteEntity, upsertEntities } from './entity-writes';
@@ -16,18 +17,18 @@ export type BuildingRepository = {
   /** Returns all buildings in natural order of name. */
   listBuildings(): Promise<Building[]>;
   getBuilding(buildingId: string): Promise<Building | null>;
-  countBuildingDependents(buildingId: string): Promise<BuildingDependentCounts>;
+  countBuildingDependents(buildingId: string): Promise<Partial<RowCounts>>;
   createBuilding(input: BuildingInput): Promise<Building>;
   updateBuilding(buildingId: string, input: BuildingInput): Promise<Building>;
   deleteBuilding(buildingId: string): Promise<void>;
 };
 
 const DEPENDENT_COUNTS_SQL = `SELECT
-  (SELECT COUNT(*) FROM units WHERE buildingId = ?1) AS unitCount,
-  (SELECT COUNT(*) FROM tenancies JOIN units ON units.id = unitId WHERE buildingId = ?1) AS tenancyCount,
-  (SELECT COUNT(*) FROM equipment WHERE buildingId = ?1) AS equipmentCount,
-  (SELECT COUNT(*) FROM events WHERE buildingId = ?1) AS eventCount,
-  (SELECT COUNT(*) FROM scenarios WHERE buildingId = ?1) AS scenarioCount`;
+  (SELECT COUNT(*) FROM units WHERE buildingId = ?1) AS units,
+  (SELECT COUNT(*) FROM tenancies JOIN units ON units.id = unitId WHERE buildingId = ?1) AS tenancies,
+  (SELECT COUNT(*) FROM equipment WHERE buildingId = ?1) AS equipment,
+  (SELECT COUNT(*) FROM events WHERE buildingId = ?1) AS events,
+  (SELECT COUNT(*) FROM scenarios WHERE buildingId = ?1) AS scenarios`;
 
 export function createBuildingRepository(context: RepositoryContext): BuildingRepository {
   const { database, writeNotebook, createId, getToday, getTimestamp } = context;

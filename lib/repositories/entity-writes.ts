@@ -1,9 +1,9 @@
 import type { SqlDriver, SqlValue } from '@/lib/database/sql-driver';
 import { resolveCostCategory } from '@/lib/domain/event-rules';
 import { normalizeSearchText } from '@/lib/domain/search-text';
-import type { EntityByTable, NotebookData, TableName } from '@/types/notebook';
+import { type EntityByTable, type NotebookData, TABLE_NAMES, type TableName } from '@/types/notebook';
 
-import { TABLE_COLUMNS, TABLE_NAMES } from './table-columns';
+import { TABLE_COLUMNS } from './table-columns';
 
 // Each statement costs several native calls. 500 rows stay below SQLite's limit of 32,766 parameters.
 const BATCH_ROW_COUNT = 500;

@@ -1,8 +1,7 @@
 import type { SqlDriver } from '@/lib/database/sql-driver';
 import { validateEvent } from '@/lib/domain/event-rules';
 import { RuleViolationError } from '@/lib/domain/rule-violation';
-import type { IsoDate } from '@/types/common';
-import type { BuildingEvent, EventInput } from '@/types/event';
+import type { BuildingEvent, EventCompletion, EventInput } from '@/types/event';
 
 import { assertBelongsToBuilding, findEntity, requireEntity } from './entity-reads';
 import { deleteEntity, upsertEntities } from './entity-writes';
@@ -14,7 +13,7 @@ export type EventRepository = {
   getEvent(eventId: string): Promise<BuildingEvent | null>;
   createEvent(input: EventInput): Promise<BuildingEvent>;
   updateEvent(eventId: string, input: EventInput): Promise<void>;
-  markEventDone(eventId: string, date: IsoDate): Promise<void>;
+  markEventDone(eventId: string, completion: EventCompletion): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
 };
 
@@ -45,7 +44,7 @@ export function createEventRepository({
 
     updateEvent,
 
-    markEventDone: (eventId, date) => updateEvent(eventId, { status: 'done', date }),
+    markEventDone: (eventId, completion) => updateEvent(eventId, { ...completion, status: 'done' }),
 
     deleteEvent: (eventId) =>
       writeNotebook(async (driver) => {

@@ -1,16 +1,5 @@
 import type { EntityByTable, TableName } from '@/types/notebook';
 
-/** Parent tables precede the tables that reference them. */
-export const TABLE_NAMES: readonly TableName[] = [
-  'buildings',
-  'units',
-  'tenancies',
-  'rentChanges',
-  'equipment',
-  'events',
-  'scenarios',
-];
-
 /** The entity properties of each table. A column has the name of its property. */
 export const TABLE_COLUMNS: { [Table in TableName]: readonly (keyof EntityByTable[Table] & string)[] } = {
   buildings: [

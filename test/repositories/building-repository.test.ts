@@ -98,11 +98,11 @@ describe('updateBuilding', () => {
     await repository.updateBuilding('building-1', buildBuilding({ name: 'Elm Court' }));
 
     expect(await repository.countBuildingDependents('building-1')).toEqual({
-      unitCount: 1,
-      tenancyCount: 1,
-      equipmentCount: 1,
-      eventCount: 1,
-      scenarioCount: 1,
+      units: 1,
+      tenancies: 1,
+      equipment: 1,
+      events: 1,
+      scenarios: 1,
     });
   });
 });

@@ -66,7 +66,7 @@ describe('lastInspectedDate', () => {
     const { repository, getPump } = await createFixture();
     const { id } = await repository.createEvent(buildInspection({ status: 'open', date: '2027-06-01' }));
 
-    await repository.markEventDone(id, '2027-01-08');
+    await repository.markEventDone(id, { date: '2027-01-08', cost: null });
 
     expect(await getPump()).toMatchObject({ lastInspectedDate: '2027-01-08', status: 'ok' });
   });

@@ -76,7 +76,9 @@ test('markEventDone rejects the future date of a planned inspection', async () =
     buildEvent({ type: 'inspection', status: 'open', date: '2027-06-01' }),
   ]);
 
-  await expect(repository.markEventDone('event-1', '2027-06-01')).rejects.toMatchObject({
-    rule: 'futureMaintenanceIsOpen',
-  });
+  await expect(repository.markEventDone('event-1', { date: '2027-06-01', cost: null })).rejects.toMatchObject(
+    {
+      rule: 'futureMaintenanceIsOpen',
+    },
+  );
 });

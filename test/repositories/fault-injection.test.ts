@@ -52,7 +52,7 @@ const WRITE_CASES: { [Method in keyof Repository]?: Parameters<Repository[Method
   deleteEquipment: ['equipment-1'],
   createEvent: [{ ...INSPECTION, status: 'done' }],
   updateEvent: ['event-1', buildEvent()],
-  markEventDone: ['event-1', '2027-01-08'],
+  markEventDone: ['event-1', { date: '2027-01-08', cost: null }],
   deleteEvent: ['event-1'],
   createScenario: ['building-1', buildScenario()],
   updateScenario: ['scenario-1', buildScenario({ termYears: 30 })],

@@ -65,6 +65,20 @@ test('the detail displays the gross yield at full occupancy', async () => {
   expect(getMetric('Gross yield').getByText('8.00%')).toBeVisible();
 });
 
+test('the detail of a building without units displays no gross yield', async () => {
+  await renderApp({ buildings: [buildBuilding({ purchasePrice: 18_000_000 })] }, '/buildings/building-1');
+
+  expect(getMetric('Gross yield').getByText('—')).toBeVisible();
+});
+
+test('the detail of a sold building displays no current rent roll', async () => {
+  const buildings = [buildBuilding({ ownershipStatus: 'sold', soldDate: '2026-10-10' })];
+  await renderApp({ ...OCCUPIED_NOTEBOOK, buildings }, '/buildings/building-1');
+
+  expect(screen.getByText('Occupancy and rent until the sale on 10 Oct 2026')).toBeVisible();
+  expect(screen.queryByText('Monthly rent roll')).toBeNull();
+});
+
 test.each([
   [['Next: add the units'], { buildings: [buildBuilding()] }],
   [['Next: add the tenants'], VACANT_NOTEBOOK],
@@ -82,7 +96,7 @@ describe('deletion', () => {
 
     await pressButtons('Delete building');
 
-    expect(screen.getByText(/2 units, 1 tenancy, 0 equipment items, 1 record and 0 scenarios/)).toBeVisible();
+    expect(screen.getByText(/deletes its 2 units, 1 tenancy and 1 record\./)).toBeVisible();
   });
 
   test('cancelling keeps the building', async () => {

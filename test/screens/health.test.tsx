@@ -154,6 +154,19 @@ describe('needs attention', () => {
 
     expect(await repository.getEvent('event-1')).toMatchObject({ status: 'done', date: '2027-01-08' });
   });
+
+  test.each([
+    ['keeps the quoted cost', {}, 50_000],
+    ['stores the final cost', { Cost: '48,000' }, 48_000],
+  ])('"Mark done" %s', async (_description, fields, expectedCost) => {
+    const events = [buildEvent({ status: 'open', cost: 50_000 })];
+    const { repository } = await renderApp({ ...VACANT_NOTEBOOK, events }, '/buildings/attention');
+
+    await pressButtons(/^Mark done: /);
+    await submitForm(fields, 'Mark done');
+
+    expect((await repository.getEvent('event-1')).cost).toBe(expectedCost);
+  });
 });
 
 describe('repair forecast', () => {

@@ -194,6 +194,30 @@ describe('the form', () => {
     },
   );
 
+  test('keeps the unit that it was opened for after "Save and add another"', async () => {
+    await renderApp(NOTEBOOK, `${NEW_EVENT_PATH}?buildingId=building-1&unitId=unit-1`);
+
+    await submitForm({ Title: 'Wallpaper' }, 'Save and add another');
+
+    expect(getControl('Unit: 101')).toBeVisible();
+  });
+
+  test('does not ask for the unit of a move-in when one is selected', async () => {
+    await renderApp(VACANT_NOTEBOOK, `${NEW_EVENT_PATH}?buildingId=building-1&unitId=unit-2`);
+
+    await chooseOption('Move-in');
+
+    expect(screen.getByText('Maple Court · Unit 102')).toBeVisible();
+  });
+
+  test('points to the date when an open record becomes done', async () => {
+    await renderApp(NOTEBOOK, '/forms/event/b');
+
+    await chooseOption('Done');
+
+    expect(screen.getByText('Check that the date above is the day it was done.')).toBeVisible();
+  });
+
   test('explains that a move-out needs a tenant', async () => {
     await renderApp(VACANT_NOTEBOOK, NEW_EVENT_PATH);
 

@@ -43,6 +43,15 @@ describe('a new scenario', () => {
     ]);
   });
 
+  test('has a name that no other scenario of the building has', async () => {
+    await renderApp(
+      { ...VACANT_NOTEBOOK, scenarios: [buildScenario({ name: 'Scenario 2' })] },
+      NEW_SCENARIO_PATH,
+    );
+
+    expect(getField('Name')).toHaveDisplayValue('Scenario 3');
+  });
+
   test("offers last year's spending as its operating expenses", async () => {
     const events = [
       buildEvent({ date: '2026-05-01', cost: 250_000 }),
