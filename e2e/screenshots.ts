@@ -1,36 +1,43 @@
+import type { Page } from '@playwright/test';
+
 import { test } from './fixtures';
 import { measureScrollOverflow, scaleText, waitUntilIdle } from './page-utilities';
 import { SCREEN_STATES } from './states';
 
+const VIEWPORT_WIDTHS = [390, 320];
 const VIEWPORT_HEIGHT = 844;
 const MAX_IMAGE_HEIGHT = 2600;
 
 test.use({ deviceScaleFactor: 2 });
 
+async function captureBothThemes(page: Page, variant: string, stateName: string) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilIdle(page);
+    await page.screenshot({ path: `screenshots/${colorScheme}-${variant}/${stateName}.png` });
+  }
+}
+
+/** Extends the viewport to the height of its scroll content. */
+async function fitViewportToContent(page: Page, width: number) {
+  await page.setViewportSize({ width, height: VIEWPORT_HEIGHT });
+  await waitUntilIdle(page);
+  const height = Math.min(VIEWPORT_HEIGHT + (await measureScrollOverflow(page)), MAX_IMAGE_HEIGHT);
+  await page.setViewportSize({ width, height });
+}
+
 for (const { name, query, enter } of SCREEN_STATES) {
   test(name, async ({ app, page }) => {
-    async function captureVariant(variant: string) {
-      await waitUntilIdle(page);
-      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-    }
-
-    async function captureFullHeight(variant: string, width: number) {
-      await page.setViewportSize({ width, height: VIEWPORT_HEIGHT });
-      await waitUntilIdle(page);
-      const height = Math.min(VIEWPORT_HEIGHT + (await measureScrollOverflow(page)), MAX_IMAGE_HEIGHT);
-      await page.setViewportSize({ width, height });
-      await captureVariant(variant);
-    }
-
     await app.launch(query);
     await enter(app);
-    await captureVariant('light-390');
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await captureVariant('dark-390');
-    await captureFullHeight('dark-320', 320);
-    await page.emulateMedia({ colorScheme: 'light' });
-    await captureFullHeight('light-390-full', 390);
-    await scaleText(page, 2);
-    await captureFullHeight('light-320-text-200', 320);
+    await captureBothThemes(page, 'viewport', name);
+
+    for (const textScale of [1, 2]) {
+      if (textScale > 1) await scaleText(page, textScale);
+      for (const width of VIEWPORT_WIDTHS) {
+        await fitViewportToContent(page, width);
+        await captureBothThemes(page, `${width}-text-${textScale * 100}`, name);
+      }
+    }
   });
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { FadeInView } from '@/components/ui/FadeInView';
@@ -12,7 +12,8 @@ import { useScreenScroll } from './use-screen-scroll';
 // FlashList otherwise keeps the first visible row in position, which hides a row inserted above it.
 const CONTENT_POSITION_CONFIG = { disabled: true };
 
-// The height of the rows that are mounted outside the viewport.
+// The height of the rows that are mounted outside the viewport. It applies once the list is scrolled, so
+// that opening or searching a list renders fewer rows.
 const DRAW_DISTANCE = 250;
 // By default the first rows are mounted two at a time, with a layout pass after each pair.
 const FIRST_RENDER_CONFIG = { initialDrawBatchSize: 10 };
@@ -39,7 +40,7 @@ export function ListScreen<Item>({
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
-  const areFirstRowsDisplayed = useDeferredValue(Boolean(listProps.data?.length), false);
+
   return (
     <ScreenFrame {...headerProps} isTitleHidden={isTitleHidden}>
       <FadeInView>
@@ -50,7 +51,7 @@ export function ListScreen<Item>({
           keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
           onEndReachedThreshold={2}
-          drawDistance={areFirstRowsDisplayed ? DRAW_DISTANCE : 0}
+          drawDistance={isTitleHidden ? DRAW_DISTANCE : 0}
           overrideProps={FIRST_RENDER_CONFIG}
           maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
           ListHeaderComponent={

@@ -1,5 +1,12 @@
 import { addMapleCourt } from '../setup-steps';
 import { defineStates, LONG_NAME, MAPLE_COURT } from './screen-state';
+import type { AppDriver } from '../app-driver';
+
+async function sellMapleCourt(app: AppDriver) {
+  await app.pressButtons(MAPLE_COURT, 'Edit building');
+  await app.chooseOption('Sold');
+  await app.submitForm({ 'Date sold': '2026-10-10' });
+}
 
 export const BUILDING_STATES = [
   ...defineStates('buildings/unknown-id', {
@@ -30,6 +37,11 @@ export const BUILDING_STATES = [
   ...defineStates('?sample=demo', {
     buildings: (app) => app.getControl(MAPLE_COURT).waitFor(),
     'building-detail': (app) => app.pressButtons(MAPLE_COURT),
+    async 'buildings-sold'(app) {
+      await sellMapleCourt(app);
+      await app.pressControl('Back');
+    },
+    'building-detail-sold': sellMapleCourt,
     'building-form-edit': (app) => app.pressButtons(MAPLE_COURT, 'Edit building'),
     'building-delete': (app) => app.pressButtons(MAPLE_COURT, 'Edit building', 'Delete building'),
     async 'building-detail-loading'(app) {
