@@ -138,7 +138,7 @@ test('11: an export restores the buildings and records after an erase', async ({
 
   await app.pressControl('Settings');
   await app.pickFile('Import from a file', 'backup.json', readFileSync(backupPath));
-  await app.pressButtons('Replace data', 'Back', /^Maple Court · 1 unit/);
+  await app.pressButtons('Import', 'Back', /^Maple Court · 1 unit/);
   await expect(app.getControl(/^Pump seal.*¥18,000/)).toBeVisible();
 });
 

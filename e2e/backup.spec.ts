@@ -15,7 +15,7 @@ async function pickBackup(app: AppDriver, text: string) {
   const filePath = test.info().outputPath('backup.json');
   await writeFile(filePath, text);
   await app.answerFileChooser('Import from a file', filePath);
-  await app.getControl('Replace data').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
+  await app.getText('Import this file?').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
 }
 
 /** Returns a digest that ignores `exportedAt` and key order, so that a mismatch does not print megabytes. */
@@ -38,7 +38,7 @@ test('the large notebook imports and exports unchanged within the heap limit', a
   await app.pressControl('Settings');
 
   await pickBackup(app, text);
-  await app.pressControl('Replace data');
+  await app.pressControl('Import');
   await app.getText('Notebook imported').waitFor({ timeout: LARGE_OPERATION_TIMEOUT_MS });
 
   expect(await exportAndHash(app)).toBe(hashBackup(text));

@@ -6,7 +6,7 @@ import { SCREEN_STATES } from './states';
 
 const VIEWPORT_WIDTHS = [390, 320];
 const VIEWPORT_HEIGHT = 844;
-const MAX_IMAGE_HEIGHT = 2600;
+const MAX_EXTENSION_COUNT = 3;
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -20,10 +20,16 @@ async function captureBothThemes(page: Page, variant: string, stateName: string)
 
 /** Extends the viewport to the height of its scroll content. */
 async function fitViewportToContent(page: Page, width: number) {
-  await page.setViewportSize({ width, height: VIEWPORT_HEIGHT });
-  await waitUntilIdle(page);
-  const height = Math.min(VIEWPORT_HEIGHT + (await measureScrollOverflow(page)), MAX_IMAGE_HEIGHT);
+  let height = VIEWPORT_HEIGHT;
   await page.setViewportSize({ width, height });
+  // The height of a virtualized list is an estimate until its rows are mounted, so it grows in steps.
+  for (let step = 0; step < MAX_EXTENSION_COUNT; step += 1) {
+    await waitUntilIdle(page);
+    const overflow = await measureScrollOverflow(page);
+    if (overflow === 0) return;
+    height += Math.min(overflow, VIEWPORT_HEIGHT);
+    await page.setViewportSize({ width, height });
+  }
 }
 
 for (const { name, query, enter } of SCREEN_STATES) {

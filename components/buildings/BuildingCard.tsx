@@ -68,7 +68,7 @@ export const BuildingCard = memo(function BuildingCard({
               <AppText variant="secondary" tone="neutral">
                 Occupancy
               </AppText>
-              <AppText variant="secondary" tone="neutral">
+              <AppText variant="secondary" tone="neutral" style={styles.endAligned}>
                 <AppText variant="label">{occupancyText}</AppText>
                 {occupancy.unitCount > 0 && ` · ${occupancy.occupiedUnitCount} of ${occupancy.unitCount}`}
               </AppText>
@@ -78,7 +78,7 @@ export const BuildingCard = memo(function BuildingCard({
               <AppText variant="secondary" tone="neutral">
                 {lastEventText}
               </AppText>
-              <AppText variant="secondary" tone="neutral">
+              <AppText variant="secondary" tone="neutral" style={styles.endAligned}>
                 <AppText variant="label">{rentRollText}</AppText> /mo
               </AppText>
             </View>
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
   figures: { gap: 5, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
   divider: { marginBottom: 6 },
   footer: { marginTop: 6 },
+  endAligned: { marginLeft: 'auto' },
 });

@@ -11,6 +11,7 @@ import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { calculateGrossYield } from '@/lib/domain/gross-yield';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatDate } from '@/lib/utils/format-date';
 import { formatCount, formatPercent, formatYield } from '@/lib/utils/format-number';
 import type { BuildingOverview } from '@/types/occupancy';
@@ -46,7 +47,7 @@ export function BuildingFigures({ overview }: { overview: BuildingOverview }): R
         value={formatPercent(occupancyRatePct)}
         caption={`${occupiedUnitCount} of ${formatCount(unitCount, 'unit')} occupied`}
         accessory={
-          <View style={!isStacked && styles.link}>
+          <View style={isStacked ? layoutStyles.wrapRow : styles.link}>
             <TextButton label="Trends" icon="chart-line" onPress={openTrends} />
           </View>
         }

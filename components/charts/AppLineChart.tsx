@@ -54,7 +54,7 @@ export function AppLineChart({
       yDomain={isPercentage ? ZERO_TO_HUNDRED_DOMAIN : getValueDomain(points)}
       formatYLabel={isPercentage ? formatPercent : formatCompactNumber}
       labelStrategy="skip"
-      labelMinGap={20}
+      labelMinGap={30}
       showDots={false}
       showHorizontalGridLines
       activeDot={activeDot}

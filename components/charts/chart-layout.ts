@@ -10,7 +10,7 @@ const CHART_HEIGHT = 170;
 // chart-kit draws the x labels at a fixed offset, so larger labels overlap the lowest y label.
 const MAX_LABEL_SCALE = 1.25;
 // The screen padding, the card border and a margin that keeps the chart inside the card's corners.
-const HORIZONTAL_INSET = SPACING.screen + 7;
+const HORIZONTAL_INSET = SPACING.screen + 10;
 
 export type ChartPoint = { label: string; value: number; comparisonValue?: number };
 

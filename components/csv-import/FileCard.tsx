@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DividedCard } from '@/components/ui/AppCard';
 import { RowContent } from '@/components/ui/ListRow';
-import { type Metric, MetricGrid } from '@/components/ui/MetricGrid';
+import { type Metric, MetricRow } from '@/components/ui/MetricGrid';
 import { PickerChip } from '@/components/ui/PickerChip';
 import { TextButton } from '@/components/ui/TextButton';
 import { layoutStyles } from '@/lib/theme/layout-styles';
@@ -39,7 +39,7 @@ export function FileCard({
         title={fileName}
         trailing={<TextButton label="Change" accessibilityLabel="Change file" onPress={onPickFile} />}
       />
-      {preview && <MetricGrid metrics={listRowCounts(preview)} isCompact />}
+      {preview && <MetricRow metrics={listRowCounts(preview)} />}
       {hasChips && (
         <View style={[layoutStyles.wrapRow, styles.chips]}>
           {preview && <BuildingChips preview={preview} buildings={buildings} onChange={onChange} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { RowContent } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { describeUnitSize, formatUnitName } from '@/components/units/unit-text';
@@ -114,9 +115,5 @@ function ErrorRow({ rowNumber, column, value, message }: CsvRowError): ReactElem
 
 function AmountText({ amount }: { amount: number }): ReactElement {
   const formatMoney = useMoneyFormatter();
-  return (
-    <AppText variant="label" isTabular>
-      {formatMoney(amount)}
-    </AppText>
-  );
+  return <FigureValue variant="label" value={formatMoney(amount)} />;
 }

@@ -29,7 +29,13 @@ export function EquipmentStatusCard({ equipment }: { equipment: EquipmentDetail 
   const { label, icon, tone } = HEALTH_STATUS_METADATA[status];
   return (
     <DividedCard>
-      <RowContent icon={icon} tone={tone} title={label} subtitle={formatHealthReasons(reasons)} />
+      <RowContent
+        icon={icon}
+        tone={tone}
+        title={label}
+        titleTone={tone}
+        subtitle={formatHealthReasons(reasons)}
+      />
       {lifeUsedPct !== null && (
         <View role="group" aria-label="Life used" style={layoutStyles.cardSection}>
           <View style={layoutStyles.spreadRow}>

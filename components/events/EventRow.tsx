@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { HighlightedText, SearchExcerpt } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -58,11 +58,7 @@ export const EventRow = memo(function EventRow({
       trailing={
         (costText || badge) && (
           <>
-            {costText && (
-              <AppText variant="label" isTabular>
-                {costText}
-              </AppText>
-            )}
+            {costText && <FigureValue variant="label" value={costText} />}
             {badge && <StatusBadge {...badge} />}
           </>
         )

@@ -5,6 +5,7 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { findGlossaryTerm } from '@/lib/domain/glossary';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import type { FigureTermId } from '@/types/glossary';
@@ -17,13 +18,14 @@ type GlossaryHelpButtonProps = { termId: FigureTermId; figureLabel: string };
 
 export function GlossaryHelpButton({ termId, figureLabel }: GlossaryHelpButtonProps): ReactElement {
   const [openTermId, setOpenTermId] = useState<string | null>(null);
+  const isStacked = useIsLayoutStacked();
   const entry = openTermId === null ? null : findGlossaryTerm(openTermId);
   return (
     <>
       <ScalePressable
         accessibilityLabel={`Explain ${figureLabel}`}
         onPress={() => setOpenTermId(termId)}
-        style={styles.button}
+        style={[styles.button, isStacked && styles.stackedButton]}
       >
         <AppIcon name="help-circle-outline" size={ICON_SIZE} tone="neutral" />
       </ScalePressable>
@@ -40,4 +42,5 @@ export function GlossaryHelpButton({ termId, figureLabel }: GlossaryHelpButtonPr
 // The negative margin makes the full-size touch target occupy only the icon's size in the layout.
 const styles = StyleSheet.create({
   button: { alignItems: 'center', margin: (ICON_SIZE - MIN_TOUCH_SIZE) / 2 },
+  stackedButton: { marginHorizontal: -10 },
 });

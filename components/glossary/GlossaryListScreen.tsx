@@ -8,6 +8,7 @@ import { NoMatchesMessage } from '@/components/ui/EmptyMessage';
 import { HighlightedText, SearchExcerpt } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { GLOSSARY_TOPIC_METADATA } from '@/lib/constants/glossary-metadata';
 import { GLOSSARY_TERMS, searchGlossary } from '@/lib/domain/glossary';
 import { splitSearchTerms } from '@/lib/domain/search-text';
@@ -22,9 +23,11 @@ export function GlossaryListScreen(): ReactElement {
   const filterByTopic = (topic: GlossaryTopic | null): GlossaryTerm[] =>
     searchMatches.filter((entry) => topic === null || entry.topic === topic);
   const entries = filterByTopic(topicFilter);
+  // With large text the other topics are inside a picker, so this label names what it selects.
+  const unfilteredLabel = useIsLayoutStacked() ? 'All topics' : 'All';
   const topicOptions = [null, ...GLOSSARY_TOPICS].map((topic) => ({
     value: topic,
-    label: topic === null ? 'All' : GLOSSARY_TOPIC_METADATA[topic].label,
+    label: topic === null ? unfilteredLabel : GLOSSARY_TOPIC_METADATA[topic].label,
     count: filterByTopic(topic).length,
   }));
 

@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme-context';
 import { RADII, SHADOWS, SPACING } from '@/lib/theme/tokens';
 
@@ -17,10 +18,11 @@ const MAX_LABEL_SCALE = 1.15;
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const isStacked = useIsLayoutStacked();
   const styles = useStyles();
   return (
     <View style={[styles.positioner, { bottom: insets.bottom + SPACING.gap }]}>
-      <View role="tablist" style={styles.capsule}>
+      <View role="tablist" style={[styles.capsule, isStacked && styles.squaredCapsule]}>
         {TABS.map((tab, index) => (
           <TabButton
             key={tab.routeName}
@@ -44,6 +46,7 @@ type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
 function TabButton({ tab, routeKey, isActive, navigation }: TabButtonProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const isStacked = useIsLayoutStacked();
   const color = isActive ? theme.textOnFill : theme.tones.neutral.text;
 
   function selectTab(): void {
@@ -58,7 +61,7 @@ function TabButton({ tab, routeKey, isActive, navigation }: TabButtonProps): Rea
       aria-selected={isActive}
       accessibilityLabel={tab.label}
       onPress={selectTab}
-      style={[styles.tab, isActive && styles.activeTab]}
+      style={[styles.tab, isStacked && styles.squaredTab, isActive && styles.activeTab]}
     >
       <AppIcon name={isActive ? tab.activeIcon : tab.icon} size={21} color={color} />
       <AppText
@@ -84,9 +87,12 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: theme.border,
-    backgroundColor: theme.card,
+    backgroundColor: theme.colorScheme === 'dark' ? theme.tones.neutral.tint : theme.card,
     boxShadow: SHADOWS.overlay,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 1, minHeight: 54, borderRadius: 27 },
+  // A scaled label would extend beyond fully rounded ends.
+  squaredCapsule: { borderRadius: 19 },
+  squaredTab: { borderRadius: 14 },
   activeTab: { backgroundColor: theme.tones.primary.text },
 }));

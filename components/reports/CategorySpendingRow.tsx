@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { IconChip } from '@/components/ui/IconChip';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { ScalePressable } from '@/components/ui/ScalePressable';
@@ -46,9 +47,7 @@ export function CategorySpendingRow({
       <View style={styles.bars}>
         <View style={layoutStyles.spreadRow}>
           <AppText isBold>{label}</AppText>
-          <AppText variant="label" isTabular>
-            {formatMoney(amount)}
-          </AppText>
+          <FigureValue variant="label" value={formatMoney(amount)} />
         </View>
         <ProgressTrack valuePct={(100 * amount) / maxAmount} />
         <ProgressTrack valuePct={(100 * previousAmount) / maxAmount} tone="neutral" />

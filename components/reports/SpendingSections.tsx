@@ -41,7 +41,6 @@ export function CategorySpendingSection(props: SpendingSectionProps): ReactEleme
     <Section title="Spending" termId="spending">
       <DividedCard>
         <ValueRow
-          icon="cash-multiple"
           title="Total spent"
           subtitle={`${previous.year}: ${formatMoney(previous.totalSpent)}`}
           value={formatMoney(current.totalSpent)}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { LeadFigure } from '@/components/ui/LeadFigure';
-import { MetricGrid } from '@/components/ui/MetricGrid';
+import { MetricRow } from '@/components/ui/MetricGrid';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { formatNumber, formatPercent } from '@/lib/utils/format-number';
 import type { YearlySummary } from '@/types/report';
@@ -23,8 +23,7 @@ export function SummaryFigures({ summary: { current, previous } }: { summary: Ye
           {previous.year}: {formatMoney(previous.rentUnderContract)}
         </AppText>
       </LeadFigure>
-      <MetricGrid
-        isCompact
+      <MetricRow
         metrics={[
           {
             label: 'Avg. occupancy',

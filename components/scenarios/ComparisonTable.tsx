@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { FigureLabel } from '@/components/ui/FigureLabel';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import type { ScenarioResult } from '@/lib/domain/scenario';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
+import type { Tone } from '@/lib/theme/colors';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { formatRatio, formatYield } from '@/lib/utils/format-number';
 import type { FigureTermId } from '@/types/glossary';
@@ -60,13 +62,9 @@ export function ComparisonTable({
         const secondValue = second.result[name];
         return (
           <View key={name} role="group" aria-label={label} style={styles.row}>
-            <FigureLabel label={label} termId={termId} />
-            <View style={[layoutStyles.spreadRow, styles.values]}>
-              <View style={layoutStyles.shrink}>
-                <AppText isBold tone="primary">
-                  {isStacked && `${first.name}: `}
-                  {formatValue(firstValue)}
-                </AppText>
+            <FigureLabel label={label} termId={termId} isProminent={isStacked} />
+            <View style={isStacked ? styles.stackedValues : [layoutStyles.spreadRow, styles.values]}>
+              <ComparedValue scenarioName={first.name} tone="primary" value={formatValue(firstValue)}>
                 <AppText variant="caption" tone="neutral">
                   {describeDifference(
                     firstValue,
@@ -74,16 +72,31 @@ export function ComparisonTable({
                     unit === 'percent' ? formatPoints : formatValue,
                   )}
                 </AppText>
-              </View>
-              <AppText isBold tone="accent" style={secondColumnStyle}>
-                {isStacked && `${second.name}: `}
-                {formatValue(secondValue)}
-              </AppText>
+              </ComparedValue>
+              <ComparedValue scenarioName={second.name} tone="accent" value={formatValue(secondValue)} />
             </View>
           </View>
         );
       })}
     </DividedCard>
+  );
+}
+
+type ComparedValueProps = { scenarioName: string; tone: Tone; value: string; children?: ReactNode };
+
+/** A stacked table has no columns, so each value names its scenario. */
+function ComparedValue({ scenarioName, tone, value, children }: ComparedValueProps): ReactElement {
+  const isStacked = useIsLayoutStacked();
+  return (
+    <View style={layoutStyles.shrink}>
+      {isStacked && (
+        <AppText variant="caption" tone={tone}>
+          {scenarioName}
+        </AppText>
+      )}
+      <FigureValue variant="body" value={value} />
+      {children}
+    </View>
   );
 }
 
@@ -94,6 +107,7 @@ function formatPoints(difference: number): string {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: 16 },
   row: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
+  stackedValues: { gap: 8 },
   values: { alignItems: 'flex-start' },
   secondColumn: { marginLeft: 'auto', textAlign: 'right' },
 });

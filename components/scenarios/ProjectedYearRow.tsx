@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useFittingColumnCount } from '@/components/ui/figure-layout';
+import { FigureValue } from '@/components/ui/FigureValue';
 import type { ProjectedYear } from '@/lib/domain/scenario-projection';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { joinDetails } from '@/lib/utils/format-text';
 
 import { getAmountTone } from './amount-tone';
+
+const MAX_COLUMN_COUNT = 3;
+// The gap after a cell plus its share of the card's padding.
+const CELL_PADDING = 20;
 
 export function ProjectedYearRow({
   year,
@@ -25,6 +31,14 @@ export function ProjectedYearRow({
     { label: 'Principal', amount: year.principal },
     { label: 'Balance', amount: year.balance },
   ];
+  const columnCount = Math.min(
+    useFittingColumnCount(
+      cells.map(({ amount }) => formatMoney(amount)),
+      'secondary',
+      CELL_PADDING,
+    ),
+    MAX_COLUMN_COUNT,
+  );
   const cashFlowText = formatMoney(year.cashFlow);
   const repairText =
     year.repairCost > 0 && `Expenses include ${formatMoney(year.repairCost)} of forecast repairs.`;
@@ -40,16 +54,16 @@ export function ProjectedYearRow({
         <AppText variant="secondary" tone="neutral">
           <AppText isBold>{calendarYear}</AppText> · year {year.yearNumber}
         </AppText>
-        <AppText variant="secondary" tone="neutral">
-          Cash flow{' '}
-          <AppText isBold tone={getAmountTone(year.cashFlow)}>
-            {cashFlowText}
+        <View style={layoutStyles.wrapRow}>
+          <AppText variant="secondary" tone="neutral">
+            Cash flow
           </AppText>
-        </AppText>
+          <FigureValue variant="body" value={cashFlowText} tone={getAmountTone(year.cashFlow)} />
+        </View>
       </View>
       <View style={styles.cells}>
         {cells.map(({ label, amount }) => (
-          <View key={label} style={styles.cell}>
+          <View key={label} style={{ width: `${99 / columnCount}%` }}>
             <AppText variant="caption" tone="neutral">
               {label}
             </AppText>
@@ -70,5 +84,4 @@ export function ProjectedYearRow({
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
-  cell: { minWidth: '33.3%', maxWidth: '100%', paddingRight: 6 },
 });

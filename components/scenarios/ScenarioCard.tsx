@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { DividedCard } from '@/components/ui/AppCard';
 import { RowContent } from '@/components/ui/ListRow';
-import { MetricGrid } from '@/components/ui/MetricGrid';
+import { MetricRow } from '@/components/ui/MetricGrid';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { calculateScenario } from '@/lib/domain/scenario';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -38,7 +38,7 @@ export const ScenarioCard = memo(function ScenarioCard({ scenario }: { scenario:
           subtitle={describeLoan(scenario, formatMoney)}
           endIcon="chevron-right"
         />
-        <MetricGrid metrics={metrics} isCompact />
+        <MetricRow metrics={metrics} />
       </DividedCard>
     </ScalePressable>
   );

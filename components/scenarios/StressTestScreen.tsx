@@ -6,6 +6,7 @@ import { LeadFigure } from '@/components/ui/LeadFigure';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Section } from '@/components/ui/Section';
 import { TableHeader, TableRow } from '@/components/ui/TableRow';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { calculateScenario, type ScenarioFigures } from '@/lib/domain/scenario';
 import { calculateBreakEvenVacancy, raiseInterestRate, raiseVacancyRate } from '@/lib/domain/scenario-stress';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -15,6 +16,7 @@ import { getAmountTone } from './amount-tone';
 import type { ScenarioViewProps } from './ScenarioStack';
 
 export function StressTestScreen({ draft: { input } }: ScenarioViewProps): ReactElement {
+  const isStacked = useIsLayoutStacked();
   const breakEvenPct = calculateBreakEvenVacancy(input);
   const highVacancyFigures = raiseVacancyRate(input, 10);
   return (
@@ -33,9 +35,9 @@ export function StressTestScreen({ draft: { input } }: ScenarioViewProps): React
           <ProgressTrack valuePct={breakEvenPct ?? 0} />
         </LeadFigure>
       </DividedCard>
-      <Section title="If things get worse">
+      <Section title="If things get worse" detail="per year">
         <DividedCard>
-          <TableHeader columns={['Case', 'DSCR', 'Annual cash flow']} />
+          {!isStacked && <TableHeader columns={['Case', 'DSCR', 'Cash flow']} />}
           <StressCaseRow label="As entered" figures={input} />
           {[1, 2].map((points) => {
             const figures = raiseInterestRate(input, points);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { RowContent } from '@/components/ui/ListRow';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { Tone } from '@/lib/theme/colors';
@@ -12,15 +11,17 @@ type DataFlowRowProps = { flow: DataFlow; title: string; hint: string; icon: Ico
 
 /** A row that starts `flow` and renders its dialogs. */
 export function DataFlowRow({ flow, title, hint, icon, tone }: DataFlowRowProps): ReactElement {
-  const titleText = (
-    <AppText isBold tone={tone === 'danger' ? tone : undefined}>
-      {title}
-    </AppText>
-  );
   return (
     <>
       <ScalePressable accessibilityLabel={title} accessibilityHint={hint} onPress={flow.startFlow}>
-        <RowContent title={titleText} subtitle={hint} icon={icon} tone={tone} />
+        <RowContent
+          title={title}
+          titleTone={tone === 'danger' ? tone : undefined}
+          subtitle={hint}
+          icon={icon}
+          tone={tone}
+          endIcon="chevron-right"
+        />
       </ScalePressable>
       {flow.dialog}
     </>

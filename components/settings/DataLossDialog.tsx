@@ -28,11 +28,12 @@ export function DataLossDialog({
 }: DataLossDialogProps): ReactElement {
   const { lastExportedAt } = useSettings();
   const exportFlow = useExportFlow();
+  const hasData = storedCounts.buildings > 0;
   if (exportFlow.dialog) return exportFlow.dialog;
   return (
     <AppDialog title={title} onClose={onClose}>
       {children}
-      {storedCounts.buildings > 0 && (
+      {hasData && (
         <>
           <AppText variant="label">Last export: {formatLastExport(lastExportedAt)}</AppText>
           <AppButton
@@ -45,7 +46,7 @@ export function DataLossDialog({
       )}
       <FlexibleRow>
         <AppButton label="Cancel" variant="outlined" onPress={onClose} />
-        <AppButton label={confirmLabel} variant="destructive" onPress={onConfirm} />
+        <AppButton label={confirmLabel} variant={hasData ? 'destructive' : 'filled'} onPress={onConfirm} />
       </FlexibleRow>
     </AppDialog>
   );

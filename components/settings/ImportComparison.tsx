@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DividedCard } from '@/components/ui/AppCard';
 import { AppText } from '@/components/ui/AppText';
 import { TableHeader, TableRow } from '@/components/ui/TableRow';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { compareRowCounts } from '@/lib/backup/row-counts';
 import { TABLE_METADATA } from '@/lib/constants/table-metadata';
 import { formatNumber } from '@/lib/utils/format-number';
@@ -15,6 +16,7 @@ export type PendingImport = { fileName: string; backup: Backup; storedCounts: Ro
 
 /** The file's date and row counts beside those of the stored notebook. */
 export function ImportComparison({ fileName, backup, storedCounts }: PendingImport): ReactElement {
+  const isStacked = useIsLayoutStacked();
   return (
     <>
       <View>
@@ -25,8 +27,13 @@ export function ImportComparison({ fileName, backup, storedCounts }: PendingImpo
             : `Exported ${formatTimestampDate(backup.exportedAt)}`}
         </AppText>
       </View>
+      {storedCounts.buildings > 0 && (
+        <AppText tone="neutral">
+          {"The file replaces everything in this phone's notebook. This can't be undone."}
+        </AppText>
+      )}
       <DividedCard>
-        <TableHeader columns={['Contents', 'File', 'This phone']} />
+        {!isStacked && <TableHeader columns={['Contents', 'File', 'This phone']} />}
         <View>
           {compareRowCounts(backup, storedCounts).map(({ table, fileRowCount, storedRowCount }) => (
             <TableRow
@@ -40,11 +47,6 @@ export function ImportComparison({ fileName, backup, storedCounts }: PendingImpo
           ))}
         </View>
       </DividedCard>
-      {storedCounts.buildings > 0 && (
-        <AppText tone="neutral">
-          {"The file replaces everything in this phone's notebook. This can't be undone."}
-        </AppText>
-      )}
     </>
   );
 }

@@ -40,7 +40,7 @@ export function useImportFlow(): DataFlow {
   const confirmationDialog = pendingImport && (
     <DataLossDialog
       title="Import this file?"
-      confirmLabel="Replace data"
+      confirmLabel={pendingImport.storedCounts.buildings > 0 ? 'Replace data' : 'Import'}
       storedCounts={pendingImport.storedCounts}
       onConfirm={() => runTask(WRITE_FAILURE, () => importBackup(pendingImport.backup))}
       onClose={() => setPendingImport(null)}

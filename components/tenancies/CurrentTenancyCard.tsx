@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DividedCard } from '@/components/ui/AppCard';
 import { ListRow, RowContent } from '@/components/ui/ListRow';
-import { MetricGrid } from '@/components/ui/MetricGrid';
+import { MetricRow } from '@/components/ui/MetricGrid';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { UNIT_STATUS_METADATA } from '@/lib/constants/unit-metadata';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -33,8 +33,7 @@ export function CurrentTenancyCard({ detail }: { detail: UnitDetail }): ReactEle
         <VacancyRow detail={detail} />
       )}
       {currentTenancy && (
-        <MetricGrid
-          isCompact
+        <MetricRow
           metrics={[
             { label: 'Rent', value: formatMoney(currentRent) },
             { label: 'Common fee', value: formatMoney(currentTenancy.commonFee) },

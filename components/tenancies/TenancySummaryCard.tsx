@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DividedCard } from '@/components/ui/AppCard';
-import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { RowContent } from '@/components/ui/ListRow';
 import { getRentOnDate } from '@/lib/domain/rent';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -24,7 +24,7 @@ export function TenancySummaryCard({
         icon="account"
         title={tenancy.tenantName ?? 'Tenancy'}
         subtitle={tenancy.endDate === null ? `From ${start}` : `${start} – ${formatDate(tenancy.endDate)}`}
-        trailing={<AppText variant="label">{formatMoney(rent)}</AppText>}
+        trailing={<FigureValue variant="label" value={formatMoney(rent)} />}
       />
     </DividedCard>
   );

@@ -14,6 +14,7 @@ import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TableHeader, TableRow } from '@/components/ui/TableRow';
+import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { openNewUnitForm } from '@/components/units/unit-routes';
 import { useOccupancyTrend } from '@/lib/hooks/use-buildings';
 import { useMoneyFormatter } from '@/lib/hooks/use-settings';
@@ -35,6 +36,7 @@ const RANGE_OPTIONS: SelectOption<TrendRange>[] = [
 
 export function TrendsScreen({ buildingId }: { buildingId: string }): ReactElement {
   const [range, setRange] = useState<TrendRange>(12);
+  const headerItems: 'header'[] = useIsLayoutStacked() ? [] : ['header'];
   return (
     <QueryBoundary query={useOccupancyTrend(buildingId, range)} title="Trends" subject="this building">
       {({ building, points }) =>
@@ -59,10 +61,10 @@ export function TrendsScreen({ buildingId }: { buildingId: string }): ReactEleme
             }
             entries={[
               buildContentEntry('charts', <TrendCharts key={points.length} points={points} />),
-              ...buildSectionEntries<OccupancyPoint | 'header'>({
+              ...buildSectionEntries({
                 key: 'months',
                 heading: <Section title="Each month" />,
-                items: ['header', ...[...points].reverse()],
+                items: [...points, ...headerItems].reverse(),
                 renderItem: (item) =>
                   item === 'header' ? (
                     <TableHeader columns={['Month', 'Occupancy', 'Rent roll']} />

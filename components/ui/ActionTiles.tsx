@@ -37,7 +37,7 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }): Re
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  container: { gap: 10 },
+  container: { gap: 8 },
   row: { flexDirection: 'row' },
   tile: {
     alignItems: 'center',

@@ -11,6 +11,7 @@ import type { IconName } from '@/types/presentation';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
+import { useIsLayoutStacked } from './TextScaleProvider';
 
 // A fast operation completes without displaying the spinner.
 const SPINNER_DELAY_MS = 400;
@@ -34,6 +35,7 @@ export function AppButton({
 }: AppButtonProps): ReactElement {
   const { color, backgroundColor, borderColor = backgroundColor } = getButtonColors(useTheme(), variant);
   const isSpinnerShown = useDebouncedValue(isBusy, SPINNER_DELAY_MS) && isBusy;
+  const isIconShown = !useIsLayoutStacked() && !isSpinnerShown;
   return (
     <ScalePressable
       accessibilityLabel={label}
@@ -42,7 +44,7 @@ export function AppButton({
       style={[styles.button, { backgroundColor, borderColor }]}
     >
       {isSpinnerShown && <ActivityIndicator aria-hidden size={16} color={color} />}
-      {icon && !isSpinnerShown && <AppIcon name={icon} color={color} />}
+      {icon && isIconShown && <AppIcon name={icon} color={color} />}
       <AppText isBold isCentered style={[styles.label, { color }]}>
         {label}
       </AppText>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.inline,
     minHeight: 50,
-    paddingHorizontal: SPACING.screen,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: 6,
     borderRadius: RADII.card,
     borderWidth: 1,

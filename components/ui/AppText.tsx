@@ -3,10 +3,10 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Tone } from '@/lib/theme/colors';
 import { createThemedStyles } from '@/lib/theme/theme-context';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/lib/theme/tokens';
+import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from '@/lib/theme/tokens';
 
 type AppTextProps = TextProps & {
-  variant?: keyof typeof TEXT_VARIANTS;
+  variant?: TextVariant;
   /** Defaults to the theme's text colour. Secondary text uses `neutral`. */
   tone?: Tone;
   isBold?: boolean;

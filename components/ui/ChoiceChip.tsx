@@ -9,6 +9,7 @@ import type { IconName } from '@/types/presentation';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
+import { useTextScale } from './TextScaleProvider';
 
 type ChoiceChipProps = {
   label: string;
@@ -40,7 +41,7 @@ export function ChoiceChip({
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, { gap: 5 * useTextScale() }, isSelected && styles.selected]}>
         {icon && <AppIcon name={icon} size={16} tone={tone} />}
         <AppText variant="secondary" isBold tone={tone} style={layoutStyles.shrink}>
           {label}
@@ -61,7 +62,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+
     minHeight: 38,
     marginVertical: 4,
     paddingHorizontal: 12,

@@ -6,17 +6,19 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { DividedCard } from './AppCard';
 import { AppText } from './AppText';
+import { useIsLayoutStacked } from './TextScaleProvider';
 
 export type Fact = { label: string; value: string | null };
 
 /** A card of label and value rows. Facts whose `value` is null are omitted. */
 export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const isStacked = useIsLayoutStacked();
   return (
     <DividedCard>
       {facts
         .filter(({ value }) => value !== null)
         .map(({ label, value }) => (
-          <View key={label} style={[layoutStyles.spreadRow, styles.row]}>
+          <View key={label} style={[!isStacked && layoutStyles.spreadRow, styles.row]}>
             <AppText tone="neutral">{label}</AppText>
             <AppText selectable>{value}</AppText>
           </View>

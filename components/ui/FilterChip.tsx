@@ -28,7 +28,10 @@ export function FilterChip<Value>({
   return (
     <PickerChip
       pickerTitle={label}
-      options={[{ value: undefined, label: unfilteredLabel }, ...options]}
+      options={[
+        { value: undefined, label: unfilteredLabel, icon: options[0]?.icon && 'format-list-bulleted' },
+        ...options,
+      ]}
       value={value}
       formatLabel={() => selectedLabel ?? label}
       accessibilityLabel={`${label}: ${selectedLabel ?? unfilteredLabel}`}

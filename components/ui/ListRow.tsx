@@ -12,17 +12,17 @@ import { IconChip } from './IconChip';
 import { ScalePressable } from './ScalePressable';
 import { useIsLayoutStacked, useTextScale } from './TextScaleProvider';
 
-// Above this scale a long amount needs the width of the decorative icon.
+// Above this scale the title needs the width of the decorative icon.
 const MAX_TEXT_SCALE_WITH_ICON = 1.75;
 
 type RowContentProps = {
   title: ReactNode;
+  titleTone?: Tone;
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** A value or badge at the end of the row. With large text it is under the title. */
   trailing?: ReactNode;
-  /** An icon at the end of the row. A right chevron is omitted when large text needs the width. */
   endIcon?: IconName;
   /** Additional content under the subtitle. */
   children?: ReactNode;
@@ -45,6 +45,7 @@ export function ListRow({ onPress, accessibilityLabel, ...contentProps }: ListRo
 /** The layout of `ListRow` without a press handler. */
 export function RowContent({
   title,
+  titleTone,
   subtitle,
   icon,
   tone = 'primary',
@@ -54,39 +55,52 @@ export function RowContent({
 }: RowContentProps): ReactElement {
   const isStacked = useIsLayoutStacked();
   const isIconShown = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
-  const isEndIconShown = !isStacked || endIcon !== 'chevron-right';
+  const iconChip = icon && isIconShown && <IconChip icon={icon} tone={tone} />;
+  const endIconElement = endIcon && <AppIcon name={endIcon} tone="neutral" />;
+  const subtitleText = Boolean(subtitle) && (
+    <AppText variant="secondary" tone="neutral">
+      {subtitle}
+    </AppText>
+  );
+
+  if (isStacked) {
+    return (
+      <View style={[styles.padding, styles.stackedRow]}>
+        <View style={layoutStyles.row}>
+          {iconChip}
+          <AppText isBold tone={titleTone} style={layoutStyles.fill}>
+            {title}
+          </AppText>
+          {endIconElement}
+        </View>
+        {trailing && <View style={layoutStyles.wrapRow}>{trailing}</View>}
+        {subtitleText}
+        {children}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.row, isStacked && styles.stackedRow]}>
-      {icon && isIconShown && <IconChip icon={icon} tone={tone} />}
+    <View style={[styles.padding, styles.row]}>
+      {iconChip}
       <View style={styles.body}>
         <View style={styles.text}>
-          <AppText isBold>{title}</AppText>
-          {trailing && isStacked && (
-            <View style={[layoutStyles.wrapRow, styles.stackedTrailing]}>{trailing}</View>
-          )}
-          {Boolean(subtitle) && (
-            <AppText variant="secondary" tone="neutral">
-              {subtitle}
-            </AppText>
-          )}
+          <AppText isBold tone={titleTone}>
+            {title}
+          </AppText>
+          {subtitleText}
           {children}
         </View>
-        {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {endIcon && isEndIconShown && <AppIcon name={endIcon} tone="neutral" />}
+      {endIconElement}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: SPACING.card,
-    paddingVertical: SPACING.gap,
-  },
-  stackedRow: { alignItems: 'flex-start' },
+  padding: { paddingHorizontal: SPACING.card, paddingVertical: SPACING.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stackedRow: { gap: 4 },
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -97,6 +111,5 @@ const styles = StyleSheet.create({
   },
   // `trailing` wraps under the text if it would leave the text less than flexBasis.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },
-  stackedTrailing: { rowGap: 4, marginVertical: 3 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

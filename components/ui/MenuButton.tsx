@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import type { IconName } from '@/types/presentation';
 
 import { DividedCard } from './AppCard';
-import { AppText } from './AppText';
 import { HeaderButton } from './HeaderButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -49,11 +48,8 @@ function MenuRow({ label, description, icon, isDestructive, onPress }: MenuItem)
   return (
     <ListRow
       accessibilityLabel={label}
-      title={
-        <AppText isBold tone={tone}>
-          {label}
-        </AppText>
-      }
+      title={label}
+      titleTone={tone}
       subtitle={description}
       icon={icon}
       tone={tone}

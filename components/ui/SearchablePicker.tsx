@@ -40,7 +40,7 @@ export function SearchablePicker<Value>({
       <FadeInView>
         <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
           <View style={[layoutStyles.row, styles.header]}>
-            <AppText variant="title" role="heading" style={layoutStyles.fill}>
+            <AppText variant="figure" role="heading" style={layoutStyles.fill}>
               {title}
             </AppText>
             <HeaderButton icon="close" accessibilityLabel="Close" onPress={onClose} />

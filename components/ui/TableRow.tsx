@@ -7,16 +7,19 @@ import { SPACING } from '@/lib/theme/tokens';
 import { joinDetails } from '@/lib/utils/format-text';
 
 import { AppText } from './AppText';
+import { FigureValue } from './FigureValue';
 import { useIsLayoutStacked } from './TextScaleProvider';
+
+// A longer value at the body size would displace the column before it.
+const MAX_BODY_VALUE_LENGTH = 12;
 
 type TableCell = { column: string; value: string; tone?: Tone };
 
-/** The column names of a three-column table. A stacked `TableRow` repeats them instead. */
+/** The column names of a three-column table. Omit it in the stacked layout, where each row names them. */
 export function TableHeader({ columns }: { columns: readonly [string, string, string] }): ReactElement {
-  const visibleColumns = useIsLayoutStacked() ? columns.slice(0, 1) : columns;
   return (
     <View style={[styles.padding, styles.row]}>
-      {visibleColumns.map((column, index) => (
+      {columns.map((column, index) => (
         <AppText key={column} variant="secondary" tone="neutral" style={COLUMN_STYLES[index]}>
           {column}
         </AppText>
@@ -46,14 +49,20 @@ export function TableRow({ label, note, cells }: TableRowProps): ReactElement {
       </View>
       {cells.map(({ column, value, tone }, index) =>
         isStacked ? (
-          <View key={column} style={layoutStyles.spreadRow}>
-            <AppText tone="neutral">{column}</AppText>
-            <AppText tone={tone} style={styles.stackedValue}>
-              {value}
+          <View key={column} style={layoutStyles.wrapRow}>
+            <AppText variant="secondary" tone="neutral">
+              {column}
             </AppText>
+            <FigureValue variant="label" value={value} tone={tone} />
           </View>
         ) : (
-          <AppText key={column} tone={tone} isTabular style={COLUMN_STYLES[index + 1]}>
+          <AppText
+            key={column}
+            variant={value.length > MAX_BODY_VALUE_LENGTH ? 'caption' : 'body'}
+            tone={tone}
+            isTabular
+            style={COLUMN_STYLES[index + 1]}
+          >
             {value}
           </AppText>
         ),
@@ -71,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
-  stackedValue: { marginLeft: 'auto' },
+
   labelColumn: { flexGrow: 1, flexBasis: 72 },
   middleColumn: { minWidth: '18%', textAlign: 'right' },
   lastColumn: { minWidth: '35%', paddingLeft: 6, textAlign: 'right' },

@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { TEXT_VARIANTS } from '@/lib/theme/tokens';
+import { SPACING, TEXT_VARIANTS } from '@/lib/theme/tokens';
 
 import { AppText } from './AppText';
 
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 const MIN_ROW_LAYOUT_WIDTH = 290;
 
 const TextScaleContext = createContext(1);
-const IsLayoutStackedContext = createContext(false);
+const WindowWidthContext = createContext(Infinity);
 
 /**
  * Provides the ratio of rendered to nominal body text size. It is measured because Android 14 and later
@@ -28,9 +28,7 @@ export function TextScaleProvider({ children }: { children: ReactNode }): ReactE
       <AppText aria-hidden style={styles.probe} onLayout={handleLayout}>
         {'\u00a0'}
       </AppText>
-      <IsLayoutStackedContext value={width / textScale < MIN_ROW_LAYOUT_WIDTH}>
-        {children}
-      </IsLayoutStackedContext>
+      <WindowWidthContext value={width}>{children}</WindowWidthContext>
     </TextScaleContext>
   );
 }
@@ -41,7 +39,12 @@ export function useTextScale(): number {
 
 /** Returns whether content that is normally side by side must be stacked vertically. */
 export function useIsLayoutStacked(): boolean {
-  return use(IsLayoutStackedContext);
+  return use(WindowWidthContext) / useTextScale() < MIN_ROW_LAYOUT_WIDTH;
+}
+
+/** Returns the width inside the border of a card that spans the screen. */
+export function useCardWidth(): number {
+  return use(WindowWidthContext) - 2 * (SPACING.screen + 1);
 }
 
 // A line height equal to the font size is scaled by the same factor as the font.

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { joinDetails } from '@/lib/utils/format-text';
 
-import { AppText } from './AppText';
+import { FigureValue } from './FigureValue';
 import { ListRow, type ListRowProps } from './ListRow';
 
 type ValueRowProps = Pick<ListRowProps, 'icon' | 'tone' | 'endIcon' | 'onPress'> & {
@@ -17,13 +17,7 @@ export function ValueRow({ value, ...rowProps }: ValueRowProps): ReactElement {
     <ListRow
       {...rowProps}
       accessibilityLabel={joinDetails(rowProps.title, rowProps.subtitle, value)}
-      trailing={
-        value !== undefined && (
-          <AppText variant="label" isTabular>
-            {value}
-          </AppText>
-        )
-      }
+      trailing={value !== undefined && <FigureValue variant="label" value={value} />}
     />
   );
 }

@@ -57,7 +57,7 @@ export function UnitBatchPreview({
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  floor: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  floor: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   tile: { paddingHorizontal: 6, borderRadius: RADII.control, borderWidth: 1 },
   included: { borderColor: theme.tones.primary.tint, backgroundColor: theme.tones.primary.tint },
   excluded: { borderColor: theme.inputOutline, borderStyle: 'dashed' },

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { FigureValue } from '@/components/ui/FigureValue';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { UNIT_STATUS_METADATA } from '@/lib/constants/unit-metadata';
@@ -27,11 +27,7 @@ export const UnitRow = memo(function UnitRow({ unit }: { unit: UnitSummary }): R
       subtitle={subtitle}
       trailing={
         <>
-          {rentText && (
-            <AppText variant="label" isTabular>
-              {rentText}
-            </AppText>
-          )}
+          {rentText && <FigureValue variant="label" value={rentText} />}
           {unit.status !== 'occupied' && <StatusBadge label={statusLabel} tone={tone} />}
         </>
       }

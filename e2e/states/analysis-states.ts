@@ -43,7 +43,7 @@ export const ANALYSIS_STATES = [
     },
     'scenario-what-if': (app) => openAnalysis(app, REFINANCE, 'What if'),
     'scenario-compare': (app) => openAnalysis(app, REFINANCE, 'Compare'),
-    'glossary-sheet': (app) => openAnalysis(app, REFINANCE, 'Explain DSCR'),
+    'glossary-sheet': (app) => openAnalysis(app, REFINANCE, 'Explain Net yield'),
   }),
   ...defineStates('?sample=extreme', {
     'analysis-extreme': (app) => openAnalysis(app),

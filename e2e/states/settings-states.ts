@@ -24,7 +24,7 @@ export const SETTINGS_STATES = [
     'settings-about': (app) => app.pressButtons('Settings', /^About Munafuda/),
     async 'backup-restore'(app) {
       await app.pickFile(/Restore from a file$/, FILE_NAME, await createSampleBackup('demo'));
-      await app.getControl('Replace data').waitFor();
+      await app.getControl('Import').waitFor();
     },
     async 'backup-rejected'(app) {
       const text = await createSampleBackup('demo');

@@ -11,6 +11,8 @@ export const TEXT_VARIANTS = {
   caption: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.regular },
 };
 
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
 export const SPACING = { screen: 16, card: 14, gap: 12, inline: 8 };
 export const RADII = { card: 12, control: 10, overlay: 22, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;

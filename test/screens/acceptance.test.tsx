@@ -156,7 +156,7 @@ test('11: an export restores the buildings and records after an erase', async ()
     byteCount: bytes.length,
     readBytes: async () => bytes,
   });
-  await pressButtons('Settings', 'Import from a file', 'Replace data', 'Back');
+  await pressButtons('Settings', 'Import from a file', 'Import', 'Back');
   expect(getControl(/^Maple Court · 2 units/)).toBeVisible();
   await openTab('Records');
   expect(getControl(/^Pump pressure switch/)).toBeVisible();

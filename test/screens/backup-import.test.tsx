@@ -115,7 +115,7 @@ test('an empty notebook can be restored from the Buildings screen', async () => 
   const { services } = await renderApp();
   services.files.pickFile.mockResolvedValue(buildPickedFile(BACKUP_TEXT));
 
-  await pressButtons('New phone? Restore from a file', 'Replace data');
+  await pressButtons('New phone? Restore from a file', 'Import');
 
   expect(getControl(/^Sakura Heights/)).toBeVisible();
 });

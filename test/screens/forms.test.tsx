@@ -5,6 +5,7 @@ import { buildBuilding } from '../builders';
 import { VACANT_NOTEBOOK } from '../notebooks';
 import { renderApp } from '../render-app';
 import {
+  advanceTime,
   fillFields,
   getControl,
   getField,
@@ -108,6 +109,15 @@ describe('saving', () => {
     await submitForm({ Name: 'Maple Court' });
 
     expect(services.triggerHapticFeedback).toHaveBeenCalledTimes(1);
+  });
+
+  test('a successful write is confirmed in a toast', async () => {
+    await renderBuildingForm();
+
+    await submitForm({ Name: 'Maple Court' });
+    await advanceTime(300);
+
+    expect(screen.getByText('Building saved')).toBeOnTheScreen();
   });
 
   test('a failed write displays a toast and keeps the input', async () => {
