@@ -5,7 +5,7 @@ import { expect, test } from './fixtures';
 import { addMapleCourt, addRepair } from './setup-steps';
 
 test.beforeEach(async ({ app, context }) => {
-  await app.launch();
+  await app.loadPreview();
   await app.getControl('Add building').waitFor();
   await context.setOffline(true);
 });

@@ -32,10 +32,10 @@ function listUndersizedControls(page: Page) {
     );
 }
 
-for (const { name, query, enter } of SCREEN_STATES) {
+for (const { name, query, enterState } of SCREEN_STATES) {
   test(`${name} has no accessibility violation`, async ({ app, page }) => {
-    await app.launch(query);
-    await enter(app);
+    await app.loadPreview(query);
+    await enterState(app);
 
     const violations = [
       ...(await listAxeViolations(page, 'light')),

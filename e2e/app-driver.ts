@@ -14,7 +14,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   /** Loads the preview with the clock set to 2027-01-08. */
-  async launch(query = ''): Promise<void> {
+  async loadPreview(query = ''): Promise<void> {
     await this.page.clock.setSystemTime(FIXED_TIME);
     await this.page.goto(`/${query}`);
     await this.page.getByRole('heading').first().waitFor({ timeout: SEED_TIMEOUT_MS });

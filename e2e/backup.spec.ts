@@ -34,7 +34,7 @@ async function exportAndHash(app: AppDriver) {
 
 test('the large notebook imports and exports unchanged within the heap limit', async ({ app }) => {
   const text = await createSampleBackup('large');
-  await app.launch();
+  await app.loadPreview();
   await app.pressControl('Settings');
 
   await pickBackup(app, text);
@@ -49,7 +49,7 @@ test('closing the page during an import leaves the previous notebook intact', as
   page,
   context,
 }) => {
-  await app.launch('?sample=demo');
+  await app.loadPreview('?sample=demo');
   await app.pressControl('Settings');
   const expectedHash = await exportAndHash(app);
   await pickBackup(app, await createSampleBackup('large'));
@@ -60,7 +60,7 @@ test('closing the page during an import leaves the previous notebook intact', as
   await page.close();
 
   const reopenedApp = new AppDriver(await context.newPage());
-  await reopenedApp.launch();
+  await reopenedApp.loadPreview();
   await reopenedApp.pressControl('Settings');
   expect(await exportAndHash(reopenedApp)).toBe(expectedHash);
 });

@@ -14,7 +14,7 @@ async function previewRepairLog(app: AppDriver) {
 }
 
 test('a 600-row log saved by Japanese Excel imports in at most 8 taps', async ({ app }) => {
-  await app.launch('?sample=demo');
+  await app.loadPreview('?sample=demo');
 
   await previewRepairLog(app);
   await app.pressButtons('Import 600 records');
@@ -26,7 +26,7 @@ test('a 600-row log saved by Japanese Excel imports in at most 8 taps', async ({
 });
 
 test('importing the same log again adds nothing', async ({ app }) => {
-  await app.launch('?sample=demo');
+  await app.loadPreview('?sample=demo');
   await previewRepairLog(app);
   await app.pressButtons('Import 600 records');
 
@@ -37,7 +37,7 @@ test('importing the same log again adds nothing', async ({ app }) => {
 });
 
 test('an imported rent roll is shared with its values', async ({ app }) => {
-  await app.launch();
+  await app.loadPreview();
   await app.pressButtons('Add building');
   await app.submitForm({ Name: 'Maple Court' });
   await app.pressButtons(/^Maple Court/, 'More actions', 'Import rent roll');

@@ -5,18 +5,18 @@ import { waitUntilIdle } from './page-utilities';
 import { addMapleCourt, addRepair } from './setup-steps';
 
 test('data persists across a restart', async ({ app }) => {
-  await app.launch();
+  await app.loadPreview();
   await addMapleCourt(app);
   await addRepair(app, '給水ポンプ交換 𠮷');
 
-  await app.launch();
+  await app.loadPreview();
   await app.openTab('Records');
 
   await expect(app.getControl(/^給水ポンプ交換 𠮷.*¥18,000/)).toBeVisible();
 });
 
 test('an amount at the limit persists exactly', async ({ app }) => {
-  await app.launch();
+  await app.loadPreview();
   await addMapleCourt(app);
 
   await app.pressControl('Add record');
@@ -45,7 +45,7 @@ test('scrolling through 5,000 records mounts a bounded number of rows and leaves
 }) => {
   const MAX_ROW_HEIGHT = 80;
   test.slow();
-  await app.launch('?sample=large');
+  await app.loadPreview('?sample=large');
   await app.openTab('Records');
   await app.getText('100,000 records').waitFor();
 

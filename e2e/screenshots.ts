@@ -32,10 +32,10 @@ async function fitViewportToContent(page: Page, width: number) {
   }
 }
 
-for (const { name, query, enter } of SCREEN_STATES) {
+for (const { name, query, enterState } of SCREEN_STATES) {
   test(name, async ({ app, page }) => {
-    await app.launch(query);
-    await enter(app);
+    await app.loadPreview(query);
+    await enterState(app);
     await captureBothThemes(page, 'viewport', name);
 
     for (const textScale of [1, 2]) {

@@ -55,7 +55,7 @@ async function enterEquipment(app: AppDriver) {
 
 test('3 buildings, 44 units, 40 tenants and 24 equipment items take 348 taps', async ({ app }) => {
   test.slow();
-  await app.launch();
+  await app.loadPreview();
 
   for (const building of BUILDINGS) {
     await app.pressControl('Add building');
@@ -82,9 +82,9 @@ test('3 buildings, 44 units, 40 tenants and 24 equipment items take 348 taps', a
 });
 
 test('a repair with its cost takes 5 taps from launch', async ({ app }) => {
-  await app.launch();
+  await app.loadPreview();
   await addMapleCourt(app);
-  await app.launch();
+  await app.loadPreview();
   app.tapCount = 0;
 
   await app.openTab('Records');

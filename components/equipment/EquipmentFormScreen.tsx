@@ -73,9 +73,9 @@ function NewEquipmentForm({ building, defaultValues, onAddAnother }: NewEquipmen
   const form = useEquipmentForm(defaultValues);
   const createEquipment = useCreateEquipment(building.id);
 
-  async function handleSave(input: EquipmentInput, navigate?: () => void): Promise<void> {
+  async function handleSave(input: EquipmentInput, navigateAway?: () => void): Promise<void> {
     await createEquipment(input);
-    form.closeForm(navigate);
+    form.closeForm(navigateAway);
   }
 
   return (

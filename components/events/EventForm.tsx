@@ -64,9 +64,9 @@ export function EventForm({ buildings, defaultValues, event, onAddAnother }: Eve
   // A form opened for an inspection or an item of equipment displays the equipment without scrolling.
   const isSubjectFirst = defaultValues.equipmentId !== null || defaultValues.type === 'inspection';
 
-  async function handleSave(input: EventInput, navigate?: () => void): Promise<void> {
+  async function handleSave(input: EventInput, navigateAway?: () => void): Promise<void> {
     await saveEvent(input);
-    form.closeForm(navigate);
+    form.closeForm(navigateAway);
   }
 
   async function handleDelete(eventId: string): Promise<void> {

@@ -17,9 +17,9 @@ import { useIsLayoutStacked } from '@/components/ui/TextScaleProvider';
 import { layoutStyles } from '@/lib/theme/layout-styles';
 import { SPACING } from '@/lib/theme/tokens';
 
+import { ignoreDoubleTap } from './double-tap-guard';
 import type { FieldRefs } from './field-registry';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { EntityForm } from './use-entity-form';
 import { type SaveHandler, useFormSubmission } from './use-form-submission';
 
@@ -59,12 +59,11 @@ export function FormScreen<Input>({
   }
 
   const { isSubmitting, submitForm } = useFormSubmission(form, scrollToField);
-  const guardPress = useDoubleTapGuard(form);
   const secondaryButton = secondaryAction && (
     <AppButton
       label={secondaryAction.label}
       variant="tonal"
-      onPress={() => guardPress(() => submitForm(secondaryAction.onSave))}
+      onPress={() => ignoreDoubleTap(form, () => submitForm(secondaryAction.onSave))}
     />
   );
 

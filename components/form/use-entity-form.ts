@@ -17,7 +17,7 @@ export type EntityForm<Input> = {
   fieldRegistry: FieldRegistry;
   isClosedRef: RefObject<boolean>;
   /** Leaves the form without the unsaved-changes dialog, by default to the previous screen. */
-  closeForm(navigate?: () => void): void;
+  closeForm(navigateAway?: () => void): void;
 };
 
 type EntityFormOptions<Input> = {
@@ -52,10 +52,10 @@ export function useEntityForm<Input>({
     methods,
     fieldRegistry,
     isClosedRef,
-    closeForm(navigate = navigateBack) {
+    closeForm(navigateAway = navigateBack) {
       if (isClosedRef.current) return;
       isClosedRef.current = true;
-      navigate();
+      navigateAway();
     },
   };
 }

@@ -37,7 +37,7 @@ export function ShortfallCard({ years, firstCalendarYear }: ProjectionProps): Re
         title={`${firstCalendarYear + yearNumber - 1} (year ${yearNumber}) is the first to run short, by ${formatMoney(-cashFlow)}`}
         subtitle={
           cumulativeCashFlow >= 0
-            ? 'Cash kept from the earlier years would cover it.'
+            ? 'Cash from earlier years would cover it.'
             : 'You would need money from elsewhere.'
         }
       />

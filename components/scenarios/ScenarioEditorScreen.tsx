@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ignoreDoubleTap } from '@/components/form/double-tap-guard';
 import { FormBoundary } from '@/components/form/FormBoundary';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { useFormSubmission } from '@/components/form/use-form-submission';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -84,7 +84,6 @@ function NewScenarioEditor({ prefill }: { prefill: ScenarioPrefill }): ReactElem
 function StoredScenarioEditor({ scenario }: { scenario: ScenarioListItem }): ReactElement {
   const form = useScenarioForm(scenario);
   const { submitForm } = useFormSubmission(form);
-  const guardPress = useDoubleTapGuard(form);
   const updateScenario = useUpdateScenario(scenario.id);
   const createScenario = useCreateScenario(scenario.buildingId, 'Saved as a copy');
   const deleteScenario = useDeleteScenario();
@@ -118,7 +117,7 @@ function StoredScenarioEditor({ scenario }: { scenario: ScenarioListItem }): Rea
           <HeaderButton
             icon="content-copy"
             accessibilityLabel="Duplicate scenario"
-            onPress={() => guardPress(() => submitForm(handleDuplicate))}
+            onPress={() => ignoreDoubleTap(form, () => submitForm(handleDuplicate))}
           />
           <DeleteButton
             accessibilityLabel="Delete scenario"

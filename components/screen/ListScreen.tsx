@@ -22,7 +22,6 @@ export type ListScreenProps<Item> = ScreenHeaderProps &
   Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached'> & {
     /** Content between the title and the first item. */
     header?: ReactNode;
-
     emptyContent?: ReactElement | null;
   };
 

@@ -43,9 +43,9 @@ function NewMoveInForm({ detail }: { detail: UnitDetail }): ReactElement {
   const nextUnit = findNextVacantUnit(useBuildingOverview(unit.buildingId).data?.units ?? [], unit.id);
   const openNextUnit = nextUnit && ((): void => router.replace(getNewMoveInPath(nextUnit.id)));
 
-  async function saveMoveIn(input: MoveInInput, navigate?: () => void): Promise<void> {
+  async function saveMoveIn(input: MoveInInput, navigateAway?: () => void): Promise<void> {
     await recordMoveIn(input);
-    form.closeForm(navigate);
+    form.closeForm(navigateAway);
   }
 
   return (

@@ -5,14 +5,14 @@ export type ScreenState = {
   name: string;
   /** The query string with which the preview is launched. */
   query: string;
-  enter: (app: AppDriver) => Promise<unknown>;
+  enterState: (app: AppDriver) => Promise<unknown>;
 };
 
 export function defineStates(
   query: string,
-  enterByName: Record<string, ScreenState['enter']>,
+  entryStepsByName: Record<string, ScreenState['enterState']>,
 ): ScreenState[] {
-  return Object.entries(enterByName).map(([name, enter]) => ({ name, query, enter }));
+  return Object.entries(entryStepsByName).map(([name, enterState]) => ({ name, query, enterState }));
 }
 
 export const MAPLE_COURT = /^Maple Court/;

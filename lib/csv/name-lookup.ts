@@ -15,12 +15,12 @@ export function normalizeName(name: string): string {
 export function createNameLookup<Item>(
   items: readonly Item[],
   getName: (item: Item) => string,
-  normalize = normalizeName,
+  normalizeText = normalizeName,
 ): NameLookup<Item> {
   const itemsByName = groupByKey(items, getName);
-  const itemsByNormalizedName = groupByKey(items, (item) => normalize(getName(item)));
+  const itemsByNormalizedName = groupByKey(items, (item) => normalizeText(getName(item)));
   return (name) =>
-    name === null ? [] : (itemsByName.get(name) ?? itemsByNormalizedName.get(normalize(name)) ?? []);
+    name === null ? [] : (itemsByName.get(name) ?? itemsByNormalizedName.get(normalizeText(name)) ?? []);
 }
 
 /** Like `normalizeName`, and also treats 101, 101号室 and "Room 101" as one label. */
