@@ -1,10 +1,10 @@
-import type { SqlDriver } from '@/lib/database/sql-driver';
+import type { SqlDriver, SqlValue } from '@/lib/database/sql-driver';
 import type { OccupancySource, TenancyTerms } from '@/lib/domain/occupancy';
-import { groupByKey } from '@/lib/utils/collections';
 import type { IsoDate } from '@/types/common';
+import type { TableName } from '@/types/notebook';
 import type { RentChange } from '@/types/tenancy';
 
-import { buildSelectList } from './table-columns';
+import { TABLE_COLUMNS } from './table-columns';
 
 type InBuilding = { buildingId: string };
 
@@ -26,25 +26,45 @@ export async function loadOccupancySources(
     scopeParameters,
   );
   // The unary plus excludes the startDate index, whose range would span the whole history.
-  const tenancies = await driver.selectRows<InBuilding & TenancyTerms>(
-    `SELECT tenancies.id, startDate, endDate, rent, commonFee, buildingId
-      FROM tenancies JOIN units ON units.id = unitId
-      WHERE ${scopeCondition} AND (endDate IS NULL OR endDate >= ?) AND +startDate <= ?`,
+  const tenanciesByBuilding = await selectRowsByBuilding<TenancyTerms>(
+    driver,
+    'tenancies',
+    ['id', 'startDate', 'endDate', 'rent', 'commonFee'],
+    `JOIN units ON units.id = unitId
+     WHERE ${scopeCondition} AND (endDate IS NULL OR endDate >= ?) AND +startDate <= ?`,
     [...scopeParameters, startDate, endDate],
   );
-  const rentChanges = await driver.selectRows<InBuilding & RentChange>(
-    `SELECT ${buildSelectList('rentChanges')}, buildingId
-      FROM rentChanges JOIN tenancies ON tenancies.id = tenancyId JOIN units ON units.id = unitId
-      WHERE ${scopeCondition} AND effectiveDate > ? AND +startDate <= ?`,
+  const rentChangesByBuilding = await selectRowsByBuilding<RentChange>(
+    driver,
+    'rentChanges',
+    TABLE_COLUMNS.rentChanges,
+    `JOIN tenancies ON tenancies.id = tenancyId JOIN units ON units.id = unitId
+     WHERE ${scopeCondition} AND effectiveDate > ? AND +startDate <= ?`,
     [...scopeParameters, startDate, endDate],
   );
 
   const unitCountByBuilding = new Map(unitCounts.map((row) => [row.buildingId, row.unitCount]));
-  const tenanciesByBuilding = groupByKey(tenancies, (row) => row.buildingId);
-  const rentChangesByBuilding = groupByKey(rentChanges, (row) => row.buildingId);
   return (id) => ({
     unitCount: unitCountByBuilding.get(id) ?? 0,
     tenancies: tenanciesByBuilding.get(id) ?? [],
     rentChanges: rentChangesByBuilding.get(id) ?? [],
   });
+}
+
+/** Reads one JSON array per building, because the driver converts thousands of rows much more slowly. */
+async function selectRowsByBuilding<Row>(
+  driver: SqlDriver,
+  table: TableName,
+  columns: readonly (keyof Row & string)[],
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<Map<string, Row[]>> {
+  const properties = columns.map((column) => `'${column}', ${table}.${column}`).join(', ');
+  // The unary plus keeps GROUP BY from changing which index the query uses.
+  const groups = await driver.selectRows<InBuilding & { rowsJson: string }>(
+    `SELECT buildingId, json_group_array(json_object(${properties})) AS rowsJson
+     FROM ${table} ${clauses} GROUP BY +buildingId`,
+    parameters,
+  );
+  return new Map(groups.map(({ buildingId, rowsJson }) => [buildingId, JSON.parse(rowsJson)]));
 }
