@@ -210,7 +210,7 @@ describe('the form', () => {
     expect(screen.getByText('Maple Court · Unit 102')).toBeVisible();
   });
 
-  test('points to the date when an open record becomes done', async () => {
+  test('displays a date hint when an open record becomes done', async () => {
     await renderApp(NOTEBOOK, '/forms/event/b');
 
     await chooseOption('Done');
